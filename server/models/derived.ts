@@ -1,0 +1,48 @@
+// Readings that are worked out from a model's fields.
+import { clamp } from "@/numbers";
+
+/** In hPa, by the Magnus formula. */
+function saturationVapourPressure(temp_c: number): number {
+  return 6.105 * Math.exp((17.27 * temp_c) / (237.7 + temp_c));
+}
+
+/** Percent. */
+export function humidityFromDewPoint(temp_c: number, dew_c: number): number {
+  return clamp((100 * saturationVapourPressure(dew_c)) / saturationVapourPressure(temp_c), 0, 100);
+}
+
+/** Steadman's apparent temperature in the shade, in °C. */
+export function feelsLike(temp_c: number, humidity_pct: number, wind_kph: number): number {
+  const vapourPressure = (humidity_pct / 100) * saturationVapourPressure(temp_c);
+  const windAtHeadHeight = 0.75 * (wind_kph / 3.6);
+  return temp_c + 0.348 * vapourPressure - 0.7 * windAtHeadHeight - 4.25;
+}
+
+/** The North American index, in °C. In mild or still air it is the temperature. */
+export function windChill(temp_c: number, wind_kph: number): number {
+  if (temp_c > 10 || wind_kph <= 4.8) return temp_c;
+  const wind = wind_kph ** 0.16;
+  return 13.12 + 0.6215 * temp_c - 11.37 * wind + 0.3965 * temp_c * wind;
+}
+
+/** The US EPA's bands since May 2024: PM2.5 in µg/m³, and the index at each end. */
+const AQI_BANDS = [
+  { pm25: [0, 9], index: [0, 50] },
+  { pm25: [9.1, 35.4], index: [51, 100] },
+  { pm25: [35.5, 55.4], index: [101, 150] },
+  { pm25: [55.5, 125.4], index: [151, 200] },
+  { pm25: [125.5, 225.4], index: [201, 300] },
+  { pm25: [225.5, 325.4], index: [301, 500] },
+];
+const HIGHEST_AQI = 500;
+
+/** The US air quality index, 0 to 500, of a mean PM2.5 concentration in µg/m³. */
+export function airQualityIndex(meanPm25: number): number {
+  // The nudge keeps a stored 35.499999 in the band that starts at 35.5.
+  const truncated = Math.floor(meanPm25 * 10 + 1e-3) / 10;
+  const band = AQI_BANDS.find(({ pm25 }) => truncated <= pm25[1]);
+  if (!band) return HIGHEST_AQI;
+  const { pm25, index } = band;
+  const fraction = (truncated - pm25[0]) / (pm25[1] - pm25[0]);
+  return Math.round(index[0] + fraction * (index[1] - index[0]));
+}
