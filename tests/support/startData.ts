@@ -1,0 +1,23 @@
+import { startClock } from "@/clock";
+import { watchConnectivity } from "@/connectivity";
+import { openCache } from "@/forecast/cache/entries";
+import { installServices, type Unsubscribe } from "@/services";
+import { loadSettings } from "@/settings/hooks/useSettings";
+import { loadFavourites } from "@/stations/hooks/useFavourites";
+import { createFakeServices, type FakeOptions } from "./fakeServices";
+
+const stops: Unsubscribe[] = [];
+const stopData = () => stops.splice(0).forEach((stop) => stop());
+
+afterEach(stopData);
+
+/** Starts the stores and the cache on new fake services, as a launch does, with no screens. */
+export async function startData(options?: FakeOptions) {
+  stopData();
+  const fake = createFakeServices(options);
+  installServices(fake);
+  openCache();
+  stops.push(startClock(), watchConnectivity());
+  await Promise.all([loadSettings(), loadFavourites()]);
+  return fake;
+}
