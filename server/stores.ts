@@ -28,3 +28,9 @@ export interface SuggestionInbox {
   /** A repeated id is kept once. */
   add(suggestion: Suggestion): Promise<void>;
 }
+
+export interface Stores {
+  models: ModelStore;
+  inbox: SuggestionInbox;
+  close(): Promise<void>;
+}
