@@ -1,14 +1,23 @@
 // Readings that are worked out from a model's fields.
 import { clamp } from "@/numbers";
 
+const MAGNUS = { hpa: 6.105, factor: 17.27, celsius: 237.7 };
+
 /** In hPa, by the Magnus formula. */
 function saturationVapourPressure(temp_c: number): number {
-  return 6.105 * Math.exp((17.27 * temp_c) / (237.7 + temp_c));
+  return MAGNUS.hpa * Math.exp((MAGNUS.factor * temp_c) / (MAGNUS.celsius + temp_c));
 }
 
 /** Percent. */
 export function humidityFromDewPoint(temp_c: number, dew_c: number): number {
   return clamp((100 * saturationVapourPressure(dew_c)) / saturationVapourPressure(temp_c), 0, 100);
+}
+
+/** In °C. Perfectly dry air has none, so the humidity counts as at least 1%. */
+export function dewPointFromHumidity(temp_c: number, humidity_pct: number): number {
+  const vapourPressure = (clamp(humidity_pct, 1, 100) / 100) * saturationVapourPressure(temp_c);
+  const exponent = Math.log(vapourPressure / MAGNUS.hpa);
+  return (MAGNUS.celsius * exponent) / (MAGNUS.factor - exponent);
 }
 
 /** Steadman's apparent temperature in the shade, in °C. */
