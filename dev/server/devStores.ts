@@ -1,14 +1,20 @@
-import { openDatabase } from "../../server/database/database";
-import { migrate } from "../../server/database/migrate";
+import { openStores } from "../../server/openStores";
 import type { ModelStore, Stores } from "../../server/stores";
-import { createInbox } from "../../server/suggestions/inbox";
 
-/** With no database, suggestions are accepted but not kept. */
+function sampleUntilImported(sample: ModelStore, imported: ModelStore): ModelStore {
+  const inUse = async (): Promise<ModelStore> =>
+    (await imported.newestRuns()).length > 0 ? imported : sample;
+  return {
+    read: async (station, span) => (await inUse()).read(station, span),
+    revision: async () => (await inUse()).revision(),
+    newestRuns: async () => (await inUse()).newestRuns(),
+  };
+}
+
+/** With no database, the weather is the sample's and suggestions are accepted but not kept. */
 export async function openDevStores(sample: ModelStore, databaseUrl?: string): Promise<Stores> {
-  if (!databaseUrl) {
+  if (!databaseUrl)
     return { models: sample, inbox: { add: async () => {} }, close: async () => {} };
-  }
-  const db = openDatabase(databaseUrl);
-  await migrate(db);
-  return { models: sample, inbox: createInbox(db), close: () => db.destroy() };
+  const stores = await openStores(databaseUrl);
+  return { ...stores, models: sampleUntilImported(sample, stores.models) };
 }
