@@ -1,47 +1,76 @@
-import { getMoonPosition, getMoonTimes } from "suncalc";
-import type { Position } from "@/geometry";
+import { getMoonPosition } from "suncalc";
+import { angleBetween, type Position } from "@/geometry";
+import { discOf, MOON_RADIUS_KM, type Viewpoint, viewpointAt } from "@/sky/discs";
+import { createMoonPath, type MoonPath } from "@/sky/moonTrack";
 import type { SkyEvent } from "@/sky/skyEvent";
-import { contains, DAY, MINUTE, roundToMinute, type Span } from "@/time";
+import { along } from "@/sky/track";
+import { DAY, MINUTE, type Span } from "@/time";
 
-const MOON_EVENTS = [
-  { kind: "moonrise", field: "rise" },
-  { kind: "upperTransit", field: "transit" },
-  { kind: "moonset", field: "set" },
-  { kind: "lowerTransit", field: "lowerTransit" },
-] as const;
+const EARTH_SPIN_DEG = 360 / DAY;
 
-/** Beyond this latitude the moon can rise, or set, twice within 24 hours. */
-const TWICE_A_DAY_LATITUDE = 60;
+export type MoonEvent = SkyEvent<"moonrise" | "upperTransit" | "moonset" | "lowerTransit">;
 
-export type MoonEvent = SkyEvent<(typeof MOON_EVENTS)[number]["kind"]>;
-
-/** At most one event of each kind in the 24 hours from `start`, not yet rounded. */
-function scanFrom(start: number, { lat, lon }: Position): MoonEvent[] {
-  const times = getMoonTimes(new Date(start), lat, lon, -(start % DAY) / MINUTE);
-  return MOON_EVENTS.flatMap(({ kind, field }) => {
-    const time = times[field];
-    return time ? [{ kind, time: time.getTime() }] : [];
-  });
+/** A measure whose change of sign is an event. */
+interface Signal {
+  at(time: number): number;
+  /** Per millisecond. */
+  fastestChange: number;
+  upward: MoonEvent["kind"];
+  downward: MoonEvent["kind"];
 }
 
 /**
- * In time order. Scans whole UTC days, so that every span agrees on an event's time. At high
- * latitudes the scans overlap by half, and each catches the second rise or set that another drops.
+ * Reads the signal at half past each minute, so events come out rounded and the same for any span.
+ * It skips only the minutes in which the signal cannot reach zero, so a brief rise is still found.
  */
-export function moonEvents(position: Position, span: Span): MoonEvent[] {
-  const step = Math.abs(position.lat) > TWICE_A_DAY_LATITUDE ? DAY / 2 : DAY;
-  const first = (Math.floor((span.start - MINUTE) / step) + 1) * step - DAY;
-
+function signChanges(signal: Signal, span: Span): MoonEvent[] {
   const events: MoonEvent[] = [];
-  const isNew = ({ kind, time }: MoonEvent): boolean =>
-    !events.some((known) => known.kind === kind && Math.abs(known.time - time) < MINUTE);
-  for (let start = first; start < span.end; start += step) {
-    events.push(...scanFrom(start, position).filter(isNew));
+  let time = (Math.ceil(span.start / MINUTE) - 1) * MINUTE;
+  let before = signal.at(time + MINUTE / 2);
+  for (;;) {
+    time += (Math.floor(Math.abs(before) / signal.fastestChange / MINUTE) + 1) * MINUTE;
+    if (!(time < span.end)) return events;
+    const after = signal.at(time + MINUTE / 2);
+    if (before <= 0 && after > 0) events.push({ kind: signal.upward, time });
+    if (before > 0 && after <= 0) events.push({ kind: signal.downward, time });
+    before = after;
   }
-  return events
-    .sort((a, b) => a.time - b.time)
-    .map(({ kind, time }) => ({ kind, time: roundToMinute(time) }))
-    .filter((event) => contains(span, event.time));
+}
+
+function clearance(path: MoonPath, from: Viewpoint, time: number): number {
+  const { track, progress } = path(time);
+  return discOf(track, MOON_RADIUS_KM, from, progress).clearance;
+}
+
+/** Degrees of longitude to the nearer of the meridian and its far side; negative in the east. */
+function westOfMeridian(path: MoonPath, { lon }: Position, time: number): number {
+  const { track, progress } = path(time);
+  return 90 - angleBetween(along(track.lon, progress), lon - 90);
+}
+
+/** In time order. suncalc's own search drops a day's second rise or set, as polar days can have. */
+export function moonEvents(position: Position, span: Span): MoonEvent[] {
+  const path = createMoonPath();
+  const from = viewpointAt(position);
+  const signals: Signal[] = [
+    {
+      at: (time) => clearance(path, from, time),
+      fastestChange: from.fastestClimb,
+      upward: "moonrise",
+      downward: "moonset",
+    },
+    {
+      at: (time) => westOfMeridian(path, position, time),
+      fastestChange: EARTH_SPIN_DEG,
+      upward: "upperTransit",
+      downward: "lowerTransit",
+    },
+  ];
+  return signals.flatMap((signal) => signChanges(signal, span)).sort((a, b) => a.time - b.time);
+}
+
+export function isMoonUp(position: Position, time: number): boolean {
+  return clearance(createMoonPath(), viewpointAt(position), time) > 0;
 }
 
 export function moonAzimuth({ lat, lon }: Position, time: number): number {
