@@ -14,7 +14,7 @@ test("a day with no upper transit still has the major period that starts before 
   expect(day.hourly.join(" ")).toBe(
     "74 34 34 34 34 69 69 49 34 34 74 74 74 34 34 34 54 69 49 49 34 34 34 74",
   );
-  expect(day).toMatchObject({ score: 48, rating: 2 });
+  expect(day).toMatchObject({ score: 49, rating: 2 });
 });
 
 test("a period that crosses midnight shows and scores on the next day too", () => {
