@@ -1,5 +1,6 @@
 import { stations, stationsById, type Station as GaugeRecord } from "@neaps/tide-database";
 import { constituents, type HarmonicConstituent } from "@neaps/tide-predictor";
+import { offsetMinutes } from "@/time";
 
 /** What a prediction needs to know of a gauge. */
 export interface GaugeConstants {
@@ -23,20 +24,29 @@ const DATUM_NAMES: Record<string, string> = {
 
 // Norway counts its annual tide from the Earth's perihelion, 77° before the equinox that SA uses.
 const PERIHELION_LEAD_DEG = 77;
-
-function isPredictable(record: GaugeRecord): boolean {
-  return record.kind === "tide" && record.harmonic_constituents.length > 0;
-}
-
-/** Every gauge that has predictions, as the tide database records it. */
-export function predictableGauges(): GaugeRecord[] {
-  return stations.filter(isPredictable);
-}
+const WINTER_AND_SUMMER = [Date.UTC(2020, 0), Date.UTC(2020, 6)];
 
 function gaugeRecord(gaugeId: string): GaugeRecord {
   const record = stationsById.get(gaugeId);
   if (!record) throw new Error(`The tide database has no gauge ${gaugeId}.`);
   return record;
+}
+
+function standardOffset({ timezone }: GaugeRecord): number {
+  return Math.min(...WINTER_AND_SUMMER.map((time) => offsetMinutes(time, timezone)));
+}
+
+function isPredictable(record: GaugeRecord): boolean {
+  if (record.kind !== "tide" || record.harmonic_constituents.length === 0) return false;
+  // Time offsets run from one gauge's clock to the other's. Across time zones they come out hours
+  // wrong, and the database does not say which clocks were meant.
+  const reference = record.offsets && gaugeRecord(record.offsets.reference);
+  return !reference || standardOffset(reference) === standardOffset(record);
+}
+
+/** Every gauge that has predictions, as the tide database records it. */
+export function predictableGauges(): GaugeRecord[] {
+  return stations.filter(isPredictable);
 }
 
 function datumOf({ chart_datum, datums }: GaugeRecord): { code: string; meanLevel_m: number } {
