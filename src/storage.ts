@@ -5,11 +5,12 @@ import { withDeadline } from "@/deadline";
 import { log } from "@/log";
 import { services, type Unsubscribe } from "@/services";
 import { decode, encode, type StoredFormat } from "@/storageFormat";
-import { SECOND } from "@/time";
+import { MINUTE, SECOND } from "@/time";
 
-/** How long the app waits for a read before it carries on without it. */
-export const READ_PATIENCE = 3 * SECOND;
-const RETRY_AFTER = 10 * SECOND;
+/** How long the app waits for storage before it carries on without it. */
+export const STORAGE_PATIENCE = 3 * SECOND;
+const FIRST_RETRY = SECOND;
+const SLOWEST_RETRY = MINUTE;
 
 type Edit<T> = (value: T) => T;
 
@@ -58,6 +59,7 @@ export function defineRecord<T>(definition: RecordDefinition<T>): StoredRecord<T
   const state = proxy({ value: undefined as T, read: false });
   let unsaved: Edit<T>[] = [];
   let inTurn = pLimit(1);
+  let retryAfter = FIRST_RETRY;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function readThenSave(): Promise<void> {
@@ -76,12 +78,14 @@ export function defineRecord<T>(definition: RecordDefinition<T>): StoredRecord<T
     try {
       await inTurn(readThenSave);
       failedSaves[key] = false;
+      retryAfter = FIRST_RETRY;
       return true;
     } catch (error) {
       log.warn(`Could not read or save ${key}:`, error);
       failedSaves[key] = unsaved.length > 0;
       clearTimeout(retry);
-      retry = setTimeout(synchronise, RETRY_AFTER);
+      retry = setTimeout(synchronise, retryAfter);
+      retryAfter = Math.min(2 * retryAfter, SLOWEST_RETRY);
       return false;
     }
   }
@@ -94,14 +98,17 @@ export function defineRecord<T>(definition: RecordDefinition<T>): StoredRecord<T
       failedSaves[key] = false;
       state.value = definition.initial();
       state.read = false;
-      await withDeadline(synchronise(), READ_PATIENCE, () => false);
+      await withDeadline(synchronise(), STORAGE_PATIENCE, () => false);
     },
     value: () => snapshot(state).value as T,
     useValue: () => useSnapshot(state, { sync: true }).value as T,
     change(edit) {
       unsaved.push(edit);
       state.value = edit(state.value);
-      return synchronise();
+      return withDeadline(synchronise(), STORAGE_PATIENCE, () => {
+        failedSaves[key] = true;
+        return false;
+      });
     },
     isRead: () => state.read,
     onRead: (listener) => subscribeKey(state, "read", (read) => read && listener(), true),

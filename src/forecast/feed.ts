@@ -1,5 +1,6 @@
 import { isOnline } from "@/connectivity";
-import type { Entry, Parts } from "@/forecast/cache/entries";
+import type { Entry } from "@/forecast/cache/entries";
+import type { Parts } from "@/forecast/cache/parts";
 import { services } from "@/services";
 import { MINUTE } from "@/time";
 
@@ -17,9 +18,9 @@ export interface Feed {
 
 async function receive(feed: Feed, names: readonly string[]): Promise<void> {
   const { requests, failures } = feed.entry.state;
+  for (const name of names) delete failures[name];
   try {
     feed.entry.add(await feed.download(names));
-    for (const name of names) delete failures[name];
   } catch (error) {
     const { message } = error as Error;
     for (const name of names) failures[name] = { message, at: services().clock.now() };

@@ -1,6 +1,11 @@
 import { addMonths, lastDateOf, monthOf } from "@/dates";
-import { partReader, type Parts } from "@/forecast/cache/entries";
-import { tideColumnsSchema, unpackTurns, type TideSource } from "@/forecast/cache/tideColumns";
+import { checkedColumns, type Parts } from "@/forecast/cache/parts";
+import {
+  tideColumnsSchema,
+  unpackTurns,
+  type TideColumns,
+  type TideSource,
+} from "@/forecast/cache/tideColumns";
 import type { TideTurn } from "@/tidesSchema";
 import { spanOfDates, type Span } from "@/time";
 
@@ -11,15 +16,7 @@ export interface Tides extends TideSource {
   lastDate: string;
 }
 
-interface TideMonth {
-  source: TideSource;
-  turns: TideTurn[];
-}
-
-const monthIn = partReader(tideColumnsSchema, (columns): TideMonth => ({
-  source: columns.source,
-  turns: unpackTurns(columns),
-}));
+const monthIn = checkedColumns(tideColumnsSchema);
 
 export function monthsCovering(firstDate: string, lastDate: string): string[] {
   const months: string[] = [];
@@ -29,7 +26,7 @@ export function monthsCovering(firstDate: string, lastDate: string): string[] {
   return months;
 }
 
-function canJoin({ source: a }: TideMonth, { source: b }: TideMonth): boolean {
+function canJoin({ source: a }: TideColumns, { source: b }: TideColumns): boolean {
   return (
     a.gauge.id === b.gauge.id && a.datum === b.datum && a.meanSpringRange_m === b.meanSpringRange_m
   );
@@ -42,8 +39,8 @@ export function monthsToFetch(parts: Parts, months: readonly string[]): readonly
   return months.filter((month) => !monthIn(parts[month]));
 }
 
-function unbrokenStart(parts: Parts, months: readonly string[]): TideMonth[] {
-  const run: TideMonth[] = [];
+function unbrokenStart(parts: Parts, months: readonly string[]): TideColumns[] {
+  const run: TideColumns[] = [];
   for (const name of months) {
     const month = monthIn(parts[name]);
     if (!month || !canJoin(run[0] ?? month, month)) break;
@@ -72,7 +69,7 @@ export function tidesIn(parts: Parts, first: string, last: string, zone: string)
   const run = unbrokenStart(parts, months);
   if (run.length === 0) return null;
   const lastDate = run.length === months.length ? last : lastDateOf(months[run.length - 1]);
-  const turns = run.map((month) => month.turns).reduce(joinTurns);
+  const turns = run.map(unpackTurns).reduce(joinTurns);
   return {
     ...run[0].source,
     turns: turnsAround(turns, spanOfDates(first, lastDate, zone)),

@@ -1,5 +1,6 @@
-import { addMonths, firstDateOf, lastDateOf, monthOf } from "@/dates";
-import { entryFor, type Parts } from "@/forecast/cache/entries";
+import { addMonths, daysBetween, firstDateOf, lastDateOf, monthOf } from "@/dates";
+import { entryFor } from "@/forecast/cache/entries";
+import type { Parts } from "@/forecast/cache/parts";
 import { packTideMonth } from "@/forecast/cache/tideColumns";
 import type { Feed } from "@/forecast/feed";
 import { monthsToFetch } from "@/forecast/tideMonths";
@@ -7,14 +8,12 @@ import { services } from "@/services";
 import { MAX_TIDE_DAYS } from "@/tidesSchema";
 import { toIso } from "@/time";
 
-const MONTHS_PER_CALL = Math.floor(MAX_TIDE_DAYS / 30.6);
-
 async function downloadMonths(stationId: string, months: readonly string[]): Promise<Parts> {
   if (months.length === 0) return {};
   const { forecasts, clock } = services();
-  const batch = months.filter((month) => month < addMonths(months[0], MONTHS_PER_CALL));
-  const to = lastDateOf(batch[batch.length - 1]);
-  const reply = await forecasts.tides(stationId, firstDateOf(batch[0]), to);
+  const from = firstDateOf(months[0]);
+  const batch = months.filter((month) => daysBetween(from, lastDateOf(month)) < MAX_TIDE_DAYS);
+  const reply = await forecasts.tides(stationId, from, lastDateOf(batch[batch.length - 1]));
   const parts = batch.map((month) => {
     const columns = packTideMonth(reply, month);
     if (!columns) throw new Error("The server has no tides for these dates here.");

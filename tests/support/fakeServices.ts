@@ -11,6 +11,7 @@ export interface FakeOptions {
   now?: number | string;
   online?: boolean;
   phoneZone?: string;
+  textScale?: number;
   locale?: Partial<LocaleHints>;
   /** Pass an earlier fake's storage to restart the app. */
   storage?: FakeStorage;
@@ -74,6 +75,7 @@ export function createFakeServices(options: FakeOptions = {}) {
       ...options.locale,
     }),
     hapticTick: jest.fn(),
+    useTextScale: () => options.textScale ?? 1,
   } satisfies Services;
 
   return {

@@ -1,3 +1,4 @@
+import { cleanupAsync } from "@testing-library/react-native";
 import { startClock } from "@/clock";
 import { watchConnectivity } from "@/connectivity";
 import { openCache } from "@/forecast/cache/entries";
@@ -11,8 +12,9 @@ const stopData = () => stops.splice(0).forEach((stop) => stop());
 
 afterEach(stopData);
 
-/** Starts the stores and the cache on new fake services, as a launch does, with no screens. */
+/** Starts the stores and the cache on new fake services. A second call is a restart of the app. */
 export async function startData(options?: FakeOptions) {
+  await cleanupAsync();
   stopData();
   const fake = createFakeServices(options);
   installServices(fake);

@@ -1,20 +1,15 @@
 import { proxy, ref } from "valtio";
-import { z } from "zod";
 import { withDeadline } from "@/deadline";
+import { partsSchema, type Parts } from "@/forecast/cache/parts";
 import { createShelf, entryKey, type Shelf } from "@/forecast/cache/shelf";
 import { log } from "@/log";
 import { services } from "@/services";
-import { READ_PATIENCE } from "@/storage";
+import { STORAGE_PATIENCE } from "@/storage";
 import { decode, encode } from "@/storageFormat";
 
-const partSchema = z.object({ receivedAt: z.number(), columns: z.unknown() });
-const entryFormat = { version: 1, schema: z.record(z.string(), partSchema.optional()) };
+const entryFormat = { version: 1, schema: partsSchema };
 
-/** What is fetched and replaced as one: a forecast, or a month of tides. */
-export type Part = z.infer<typeof partSchema>;
-export type Parts = Readonly<Record<string, Part | undefined>>;
-
-export interface EntryState {
+interface EntryState {
   parts: Parts;
   /** The first read has ended, or has taken too long to wait for. */
   opened: boolean;
@@ -55,7 +50,8 @@ function createEntry(shelf: Shelf, key: string): Entry {
   async function save(): Promise<void> {
     unsaved = false;
     try {
-      await reading;
+      // Months that a slow or failed read left unseen must not be written over.
+      await (reading ??= read());
       await shelf.write(key, encode(entryFormat, state.parts));
     } catch (error) {
       log.warn(`Could not save ${key}:`, error);
@@ -67,7 +63,7 @@ function createEntry(shelf: Shelf, key: string): Entry {
     state,
     async open() {
       reading ??= read();
-      await withDeadline(reading, READ_PATIENCE, () => undefined);
+      await withDeadline(reading, STORAGE_PATIENCE, () => undefined);
       state.opened = true;
       if (unsaved) void save();
     },
@@ -91,20 +87,4 @@ export function entryFor(kind: "forecast" | "tides", stationId: string): Entry {
   const entry = cache.entries.get(key) ?? createEntry(cache.shelf, key);
   cache.entries.set(key, entry);
   return entry;
-}
-
-/** Checks and unpacks a part when it is first used. A damaged part reads as a missing one. */
-export function partReader<Columns, Data>(
-  schema: z.ZodType<Columns>,
-  unpack: (columns: Columns) => Data,
-): (part: Part | undefined) => Data | null {
-  const unpacked = new WeakMap<Part, Data | null>();
-  return (part) => {
-    if (!part) return null;
-    if (!unpacked.has(part)) {
-      const columns = schema.safeParse(part.columns);
-      unpacked.set(part, columns.success ? unpack(columns.data) : null);
-    }
-    return unpacked.get(part) ?? null;
-  };
 }

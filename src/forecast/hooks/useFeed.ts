@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo } from "react";
 import { useSnapshot } from "valtio";
 import { useNow } from "@/clock";
 import { onReconnect, useOnline } from "@/connectivity";
-import type { Parts } from "@/forecast/cache/entries";
+import type { Parts } from "@/forecast/cache/parts";
 import { catchUp, load, reload, type Feed } from "@/forecast/feed";
 import type { Loaded } from "@/forecast/loaded";
 import { services } from "@/services";

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import type { Parts } from "@/forecast/cache/entries";
+import type { Parts } from "@/forecast/cache/parts";
 import { forecastFeed, forecastIn } from "@/forecast/forecastFeed";
 import { useFeed } from "@/forecast/hooks/useFeed";
 import type { Forecast } from "@/forecast/hours";

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from "react";
-import type { Parts } from "@/forecast/cache/entries";
+import type { Parts } from "@/forecast/cache/parts";
 import { useFeed } from "@/forecast/hooks/useFeed";
 import type { Loaded } from "@/forecast/loaded";
 import { monthsCovering, tidesIn, type Tides } from "@/forecast/tideMonths";
