@@ -19,7 +19,11 @@ const HOURLY_FIELDS = [
   "aqi",
 ] as const;
 
-const columnSchema = z.array(z.number().nullable());
+// A station opens only after this check, and z.array is slow over thousands of values.
+const columnSchema = z.custom<(number | null)[]>(
+  (column) =>
+    Array.isArray(column) && column.every((value) => value === null || typeof value === "number"),
+);
 const trainSchema = z.tuple([z.number(), z.number(), z.number()]);
 
 export const forecastColumnsSchema = z

@@ -204,6 +204,7 @@ describe("a faulty cache", () => {
   test.each([
     ["cut off", (text) => text.slice(0, 500)],
     ["short of one value", (text) => text.replace("[18.2,", "[")],
+    ["holding text for a number", (text) => text.replace("[18.2,", '["18.2",')],
     ["from a newer version", (text) => text.replace('"version":1', '"version":2')],
   ])("an entry that is %s is fetched again", async (_, damage) => {
     const { storage, forecasts } = await restartWithCache();

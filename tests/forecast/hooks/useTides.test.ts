@@ -209,3 +209,17 @@ test("after a failed read, a new month is not saved over the stored ones", async
   expect((await watch("2027-06-07")).current.state).toBe("fresh");
   expect((await watch("2027-01-07")).current.state).toBe("fresh");
 });
+
+test("a reader that moves to another month or station never shows the last one's tides", async () => {
+  await startData();
+  const { result, rerender } = renderHook(({ at, date }) => useTides(at, date, date), {
+    initialProps: { at: station, date: "2027-01-07" },
+  });
+  await pass();
+  for (const at of [station, testStation({ id: "elsewhere" })]) {
+    rerender({ at, date: "2027-05-07" });
+    expect(result.current).toMatchObject({ data: null, state: "loading" });
+    await pass();
+    expect(result.current.data.turns).toEqual(servedTurns("2027-05-07", "2027-05-07"));
+  }
+});
