@@ -1,9 +1,11 @@
 import { createShelf, entryKey } from "@/forecast/cache/shelf";
+import { log } from "@/log";
 import { addFavourite } from "@/stations/hooks/useFavourites";
 import type { FakeStorage } from "../../support/fakeStorage";
 import { startData } from "../../support/startData";
 
 jest.useFakeTimers();
+jest.spyOn(log, "warn").mockImplementation();
 
 const MEGABYTE = "x".repeat(1_000_000);
 const key = (id: string) => entryKey("forecast", id);
