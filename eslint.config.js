@@ -3,7 +3,8 @@ import { defineConfig } from "eslint/config";
 
 // A folder imports only from the rows below its own.
 const LAYERS = [
-  ["app", "root", "device"],
+  ["app"],
+  ["root", "device"],
   ["home", "map", "station-view", "summary"],
   ["surf", "fish", "marine"],
   ["tides", "barometer", "wind", "weather"],
@@ -47,6 +48,7 @@ export default defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
     },
   },
+  { files: ["**/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
   ...layerRules,
   forbid(["src/*.{ts,tsx}"], folders(LAYERS.flat()), parentPaths),
   forbid(["server/**"], devFolder, reactCode),

@@ -1,7 +1,5 @@
-import type { ComponentType } from "react";
 import type { ForecastReply } from "@/forecastSchema";
 import type { Position } from "@/geometry";
-import type { MapSurfaceProps } from "@/mapSurface";
 import type { Suggestion } from "@/suggestionSchema";
 import type { TidesReply } from "@/tidesSchema";
 
@@ -50,7 +48,6 @@ export interface LocaleHints {
 export interface Services {
   forecasts: ForecastService;
   suggestions: SuggestionService;
-  MapSurface: ComponentType<MapSurfaceProps>;
   location: LocationService;
   openSystemSettings(): Promise<void>;
   /** Reports the present state soon after subscribing, then each change. */
@@ -61,6 +58,8 @@ export interface Services {
   newId(): string;
   locale(): LocaleHints;
   hapticTick(): void;
+  /** A hook for the user's text size, 1 by default. */
+  useTextScale(): number;
 }
 
 let installed: Services | undefined;
