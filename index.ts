@@ -1,0 +1,8 @@
+import { registerRootComponent } from "expo";
+import { createDeviceServices } from "@/device/deviceServices";
+import { createApp } from "@/root/createApp";
+
+// app.config.ts refuses to build without this address.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL!;
+
+registerRootComponent(createApp(createDeviceServices(apiUrl)));

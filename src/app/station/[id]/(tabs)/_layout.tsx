@@ -1,0 +1,1 @@
+export { StationTabs as default } from "@/station-view/components/StationTabs";

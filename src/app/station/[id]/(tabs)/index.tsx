@@ -1,0 +1,1 @@
+export { TidesTab as default } from "@/tides/components/TidesTab";

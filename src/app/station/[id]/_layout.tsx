@@ -1,0 +1,1 @@
+export { StationView as default } from "@/station-view/components/StationView";
