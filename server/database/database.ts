@@ -24,3 +24,10 @@ export function openDatabase(url: string, queryTimeout: number = QUERY_TIMEOUT):
   pool.on("connect", (client) => client.on("error", () => {}));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
+
+export function databaseUrlFrom(environment: Record<string, string | undefined>): string {
+  const url = environment.DATABASE_URL?.trim() ?? "";
+  // Given anything else, the driver would look up a host of its own choosing.
+  if (/^postgres(ql)?:\/\//.test(url)) return url;
+  throw new Error("Set DATABASE_URL to PostgreSQL's address, which starts with postgres://");
+}

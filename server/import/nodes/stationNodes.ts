@@ -1,0 +1,79 @@
+// Which nodes of a grid stand for a station.
+import { positionAlong, turnBetween, type Position } from "@/geometry";
+import { OFFSHORE_KM, type Station } from "@/station";
+import type { Point } from "../../models/quantities";
+import { nearbyKm, offsetKm, RADIANS, type Grid, type GridNode } from "./grid";
+import { crossesShore } from "./shoreline";
+
+const LAND_REACH_KM = 30;
+const SEA_REACH_KM = 50;
+/** How far the sea may be, round a headland or out of a harbour, to give its temperature. */
+const SHELTERED_WATER_REACH_KM = 30;
+/** Land this close to a station is its own beach or harbour wall. */
+const OWN_SHORE_KM = 2;
+
+export type StationNodes = Partial<Record<Point, GridNode>>;
+export type NodeTest = (node: GridNode) => boolean;
+
+function nearestFirst(nodes: readonly GridNode[], to: Position, reachKm = Infinity): GridNode[] {
+  return nodes
+    .map((node) => ({ node, km: nearbyKm(to, node) }))
+    .filter(({ km }) => km <= reachKm)
+    .sort((a, b) => a.km - b.km)
+    .map(({ node }) => node);
+}
+
+function offshorePoint(station: Station): Position | null {
+  const bearing = station.seawardBearing_deg;
+  return bearing === null ? null : positionAlong(station, bearing, OFFSHORE_KM);
+}
+
+function isBehind(station: Station, node: GridNode): boolean {
+  if (station.seawardBearing_deg === null) return false;
+  const { east, north } = offsetKm(station, node);
+  const bearing = station.seawardBearing_deg * RADIANS;
+  return east * Math.sin(bearing) + north * Math.cos(bearing) < -OWN_SHORE_KM;
+}
+
+function pastOwnShore(station: Station, towards: Position): Position {
+  const fraction = Math.min(1, OWN_SHORE_KM / nearbyKm(station, towards));
+  return {
+    lat: station.lat + fraction * (towards.lat - station.lat),
+    lon: station.lon + fraction * turnBetween(station.lon, towards.lon),
+  };
+}
+
+/** In front of the station, with open water all the way from its offshore point or its own shore. */
+function onOwnSide(station: Station, offshore: Position | null): NodeTest {
+  return (node) =>
+    !isBehind(station, node) && !crossesShore(offshore ?? pastOwnShore(station, node), node);
+}
+
+export function waveNodes(station: Station, grid: Grid, isSea: NodeTest): StationNodes {
+  const sea = nearestFirst(grid.around(station, SEA_REACH_KM).filter(isSea), station, SEA_REACH_KM);
+  return { waves: sea.find(onOwnSide(station, offshorePoint(station))) };
+}
+
+export function weatherNodes(
+  station: Station,
+  grid: Grid,
+  isSea: NodeTest,
+  isIceFree: NodeTest,
+): StationNodes {
+  const offshore = offshorePoint(station);
+  const isOnOwnSide = onOwnSide(station, offshore);
+  const nearby = grid.around(station, SEA_REACH_KM);
+  const land = nearby.filter((node) => !isSea(node));
+  const inFront = nearby.filter((node) => isSea(node) && !isBehind(station, node));
+  const sea = nearestFirst(inFront, station, SEA_REACH_KM);
+  const water = sea.filter(isIceFree);
+  return {
+    coast: nearestFirst(land, station, LAND_REACH_KM).at(0) ?? grid.nearest(station),
+    sea: (offshore && nearestFirst(sea, offshore).find(isOnOwnSide)) ?? sea.at(0),
+    water: water.find(isOnOwnSide) ?? nearestFirst(water, station, SHELTERED_WATER_REACH_KM).at(0),
+  };
+}
+
+export function weatherNodesWithoutMask(station: Station, grid: Grid): StationNodes {
+  return { coast: grid.nearest(station), sea: grid.nearest(offshorePoint(station) ?? station) };
+}
