@@ -5,6 +5,8 @@ import { useTides } from "@/forecast/hooks/useTides";
 import { hourAt, seaHourAt } from "@/forecast/hours";
 import { useSettings } from "@/settings/hooks/useSettings";
 import { useFavouriteIds } from "@/stations/hooks/useFavourites";
+import { useDraft } from "@/suggestions/hooks/useDraft";
+import { useQueue } from "@/suggestions/hooks/useQueue";
 import { HOUR } from "@/time";
 import release1 from "./fixtures/storage-1.0.0.json";
 import { createFakeStorage } from "./support/fakeStorage";
@@ -40,6 +42,14 @@ describe("what version 1.0.0 stored opens whole", () => {
 
   test("favourites", async () => {
     expect(renderHook(useFavouriteIds).result.current).toEqual(["test-harbour", "brest-fr"]);
+  });
+
+  test("the draft and the queue", async () => {
+    expect(renderHook(useDraft).result.current).toMatchObject({
+      category: "interface",
+      text: "Half a ",
+    });
+    expect(renderHook(useQueue).result.current).toMatchObject(release1["suggestion-queue"].data);
   });
 
   test("a forecast", async () => {

@@ -9,6 +9,9 @@ import {
   moveFavourite,
   removeFavourite,
 } from "@/stations/hooks/useFavourites";
+import { writeDraft } from "@/suggestions/hooks/useDraft";
+import { useQueue } from "@/suggestions/hooks/useQueue";
+import { submitDraft } from "@/suggestions/outbox";
 import { HOUR } from "@/time";
 import { createFakeStorage } from "./support/fakeStorage";
 import { forecastReply, NOW, testStation } from "./support/replies";
@@ -41,7 +44,10 @@ async function usedStorage() {
 }
 
 test("with 50 favourites and 150 other stations opened, only old forecasts go", async () => {
-  const { storage, forecasts } = await startData();
+  const { storage, forecasts, suggestions } = await startData();
+  suggestions.send.mockRejectedValue(new Error("Refused."));
+  writeDraft("Please add my beach.");
+  await submitDraft();
   const swell = { height_m: 1.25, period_s: 12.5, dir_deg: 275 };
   const hour = { swells: [swell, swell, swell], windSea: swell, pressure_hpa: 1012.5 };
   forecasts.forecast.mockResolvedValue(forecastReply(testStation(), { hour }));
@@ -58,6 +64,9 @@ test("with 50 favourites and 150 other stations opened, only old forecasts go", 
   await startData({ storage, online: false });
   expect(knownFavouriteIds()).toEqual([...favourites].reverse());
   expect(settings().speedUnit).toBe("kn");
+  expect(renderHook(useQueue).result.current).toMatchObject([
+    { text: "Please add my beach.", status: "queued" },
+  ]);
   for (const id of favourites) {
     expect(await visit(id, YEAR_END)).toEqual({ forecastReceivedAt: NOW, tidesUntil: YEAR_END });
   }

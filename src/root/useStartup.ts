@@ -10,6 +10,7 @@ import { openCache } from "@/forecast/cache/entries";
 import { keepFavouritesFresh } from "@/forecast/keepFavouritesFresh";
 import { loadSettings } from "@/settings/hooks/useSettings";
 import { loadFavourites } from "@/stations/hooks/useFavourites";
+import { startOutbox } from "@/suggestions/outbox";
 import { ICON_FONT } from "@/ui/Icon";
 
 /** Loads fonts and stored records and starts the listeners. True once screens can be drawn. */
@@ -25,6 +26,7 @@ export function useStartup(): boolean {
 
   useEffect(() => startClock(), []);
   useEffect(() => watchConnectivity(), []);
+  useEffect(() => startOutbox(), []);
   useEffect(() => {
     openCache();
     void Promise.all([loadSettings(), loadFavourites()]).then(() => setStoresLoaded(true));

@@ -21,6 +21,9 @@ export interface FakeOptions {
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
+// Like real ids, these do not repeat after a restart.
+let lastId = 0;
+
 function listen<Listener>(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener);
   return () => void listeners.delete(listener);
@@ -31,7 +34,6 @@ export function createFakeServices(options: FakeOptions = {}) {
   const { phoneZone = "Europe/Paris", storage = createFakeStorage(), stations = [] } = options;
   let now = new Date(options.now ?? NOW).getTime();
   let online = options.online ?? true;
-  let lastId = 0;
   const connectivityListeners = new Set<(online: boolean) => void>();
   const foregroundListeners = new Set<() => void>();
 

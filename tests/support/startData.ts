@@ -5,6 +5,7 @@ import { openCache } from "@/forecast/cache/entries";
 import { installServices, type Unsubscribe } from "@/services";
 import { loadSettings } from "@/settings/hooks/useSettings";
 import { loadFavourites } from "@/stations/hooks/useFavourites";
+import { startOutbox } from "@/suggestions/outbox";
 import { createFakeServices, type FakeOptions } from "./fakeServices";
 
 const stops: Unsubscribe[] = [];
@@ -19,7 +20,7 @@ export async function startData(options?: FakeOptions) {
   const fake = createFakeServices(options);
   installServices(fake);
   openCache();
-  stops.push(startClock(), watchConnectivity());
+  stops.push(startClock(), watchConnectivity(), startOutbox());
   await Promise.all([loadSettings(), loadFavourites()]);
   return fake;
 }
