@@ -1,0 +1,1 @@
+export { SurfTab as default } from "@/surf/components/SurfTab";
