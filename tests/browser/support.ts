@@ -25,14 +25,14 @@ export async function settle(page) {
   await page.evaluate("new Promise((done) => setTimeout(() => requestIdleCallback(done), 300))");
 }
 
-// Text that pokes out of an ancestor's box, unless that ancestor scrolls sideways.
+// Text, icon glyphs aside, that pokes out of an ancestor that does not scroll sideways.
 const FIND_CLIPPED_TEXT = `(() => {
   const clipped = [];
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const text = walker.currentNode;
     if (!text.parentElement.checkVisibility()) continue;
-    for (const word of text.data.matchAll(/\\S+/g)) {
+    for (const word of text.data.matchAll(/[^\\s\\p{Co}]+/gu)) {
       const range = document.createRange();
       range.setStart(text, word.index);
       range.setEnd(text, word.index + word[0].length);
