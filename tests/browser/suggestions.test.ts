@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { createThrowawayDatabase } from "../../dev/throwawayDatabase";
 import { openDatabase } from "../../server/database/database";
-import { assertSound, press, see, startApp } from "./support";
+import { assertPageAuditPasses, clickByName, waitForText, startApp } from "./support";
 
 const database = await createThrowawayDatabase();
 const app = await startApp(database.url);
@@ -17,26 +17,26 @@ const rowsWith = (text) =>
 
 async function send(page, text) {
   await page.getByRole("textbox", { name: "Your suggestion" }).fill(text);
-  await press(page, /^Send$/);
+  await clickByName(page, /^Send$/);
 }
 
 // The toast lasts only seconds, so start looking before it shows.
-const toastFrom = (page, action) => Promise.all([see(page, "Suggestion sent"), action()]);
+const toastFrom = (page, action) => Promise.all([waitForText(page, "Suggestion sent"), action()]);
 
 test("acceptance check 11: a suggestion made offline goes from queued to sent, with a toast", async () => {
   const text = "Larger times at Île de Ré, please 🌊 <b>'; --";
   const page = await app.open("/settings");
-  await press(page, "Send suggestion");
+  await clickByName(page, "Send suggestion");
   await page.context().setOffline(true);
-  await press(page, "Interface", "radio");
+  await clickByName(page, "Interface", "radio");
   await send(page, text);
-  await see(page, /^Queued$/);
-  await see(page, "Waiting for a connection.");
-  await assertSound(page);
+  await waitForText(page, /^Queued$/);
+  await waitForText(page, "Waiting for a connection.");
+  await assertPageAuditPasses(page);
   assert.deepEqual(await rowsWith(text), []);
 
   await toastFrom(page, () => page.context().setOffline(false));
-  await see(page, /^Sent$/);
+  await waitForText(page, /^Sent$/);
   assert.deepEqual(await rowsWith(text), [{ category: "interface" }]);
 });
 
@@ -45,9 +45,9 @@ test("the toast shows on whichever screen is open", async () => {
   const page = await app.open("/suggest");
   await page.context().setOffline(true);
   await send(page, text);
-  await see(page, /^Queued$/);
-  await press(page, "Back");
-  await press(page, "Settings", "tab");
+  await waitForText(page, /^Queued$/);
+  await clickByName(page, "Back");
+  await clickByName(page, "Settings", "tab");
   await toastFrom(page, () => page.context().setOffline(false));
   assert.equal((await rowsWith(text)).length, 1);
 });
@@ -62,14 +62,14 @@ test("three refusals, counted across launches, fail a suggestion until it is sen
   });
   await send(page, text);
   for (const attempt of [1, 2]) {
-    await see(page, `Attempt ${attempt} of 3 failed.`);
+    await waitForText(page, `Attempt ${attempt} of 3 failed.`);
     await page.reload();
   }
-  await see(page, /^Failed$/);
-  await assertSound(page);
+  await waitForText(page, /^Failed$/);
+  await assertPageAuditPasses(page);
 
   app.switches.refuseSuggestions = false;
-  await press(page, "Send again");
-  await see(page, /^Sent$/);
+  await clickByName(page, "Send again");
+  await waitForText(page, /^Sent$/);
   assert.equal((await rowsWith(text)).length, 1);
 });

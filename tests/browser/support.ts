@@ -12,14 +12,15 @@ export async function startApp(databaseUrl?: string) {
 }
 
 /** The address of a tab of the first station that a search finds. */
-export const tabOf = (search, tab = "") => `/station/${searchStations(search)[0].id}/${tab}`;
+export const getTabPath = (search, tab = "") => `/station/${searchStations(search)[0].id}/${tab}`;
 
-export const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+export const waitForText = (page, text) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
 
-export const press = (page, name, role = "button") =>
+export const clickByName = (page, name, role = "button") =>
   page.getByRole(role, { name }).first().click();
 
-export async function settle(page) {
+export async function waitForIdle(page) {
   await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
   // Sections below the fold are drawn once the browser has nothing more urgent to do.
   await page.evaluate("new Promise((done) => setTimeout(() => requestIdleCallback(done), 300))");
@@ -53,8 +54,8 @@ const FIND_CLIPPED_TEXT = `(() => {
 })()`;
 
 /** No axe violation, no clipped text and no error in the console. */
-export async function assertSound(page) {
-  await settle(page);
+export async function assertPageAuditPasses(page) {
+  await waitForIdle(page);
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate("axe.run({ resultTypes: ['violations'] })");
   assert.deepEqual(
