@@ -3,7 +3,9 @@ import { View } from "react-native";
 import { Card } from "@/ui/Card";
 import type { TableShape } from "@/ui/hourly/columns";
 import { useTableLayout } from "@/ui/hourly/useTableLayout";
+import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import { GUTTER, TOUCH_TARGET } from "@/ui/theme";
 import { themedSheet } from "@/ui/useTheme";
 
 export const HOURLY_TITLE = "Hour by hour";
@@ -17,7 +19,13 @@ export function HourlyHead<Row>({ aside, ...shape }: Props<Row>): ReactElement {
   const styles = useSheet();
   const layout = useTableLayout(shape);
   return (
-    <Card flush part="head" title={HOURLY_TITLE} aside={aside} style={styles.card}>
+    <Card flush part="head" style={styles.card}>
+      <Row spread wrap style={[layout.padding, styles.heading]}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {HOURLY_TITLE}
+        </Text>
+        {aside}
+      </Row>
       {!layout.wrapped && (
         <View aria-hidden style={[styles.titles, layout.padding]}>
           <Text variant="caption" tone="quiet" style={layout.timeCell}>
@@ -36,5 +44,6 @@ export function HourlyHead<Row>({ aside, ...shape }: Props<Row>): ReactElement {
 
 const useSheet = themedSheet(({ colours }) => ({
   card: { borderBottomWidth: 1, borderColor: colours.line },
+  heading: { minHeight: TOUCH_TARGET, paddingVertical: 6, paddingRight: GUTTER },
   titles: { flexDirection: "row", paddingBottom: 6 },
 }));

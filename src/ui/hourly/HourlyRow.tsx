@@ -51,7 +51,7 @@ function PlainRow<Row>(props: Props<Row>): ReactElement {
           <TapCover label={sentence} aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} />
         )}
       </View>
-      {isOpen && <View style={[styles.detail, layout.padding]}>{renderDetail?.(row)}</View>}
+      {isOpen && <View style={styles.detail}>{renderDetail?.(row)}</View>}
       {(isNow || isChosen) && <View style={[styles.mark, isNow && styles.nowMark]} />}
     </View>
   );
@@ -71,7 +71,7 @@ const useSheet = themedSheet(({ colours }) => ({
     paddingVertical: 4,
   },
   wrapped: { flexWrap: "wrap", rowGap: 2, paddingVertical: 10 },
-  detail: { paddingBottom: 12 },
+  detail: { padding: 10, paddingTop: 0 },
   mark: {
     position: "absolute",
     left: 0,

@@ -7,14 +7,16 @@ import { useColumn } from "@/ui/useColumn";
 import { useTheme } from "@/ui/useTheme";
 
 const BODY_OVER_CAPTION = 15 / 13;
-const TIGHT_PADDING = 10;
+// Cells are left-aligned, so the last one leaves a margin of its own.
+const PADDING = { paddingLeft: GUTTER, paddingRight: 6 };
+const TIGHT_PADDING = { paddingLeft: 10, paddingRight: 3 };
 const LABELLED_CELL_WIDTH = 135;
 
 export interface TableLayout {
   /** The columns do not fit, so a row takes several lines with a label beside each value. */
   wrapped: boolean;
   variant: "body" | "caption";
-  padding: Pick<ViewStyle, "paddingHorizontal">;
+  padding: typeof PADDING;
   timeCell: Pick<ViewStyle, "width">;
   cells: Pick<ViewStyle, "width" | "minWidth">[];
 }
@@ -25,19 +27,22 @@ export function useTableLayout<Row>({ columns, day, clock24 }: TableShape<Row>):
   const timeWidth = clock24 || offsetMinutes(day.start, day.zone) % 60 === 0 ? 44 : 60;
 
   return useMemo(() => {
-    const paddingHorizontal = narrow ? TIGHT_PADDING : GUTTER;
-    const room = (width - 2 * (GUTTER + paddingHorizontal)) / textScale;
-    const needed = columns.reduce((sum, column) => sum + column.width, timeWidth);
-    const wrapped = needed > room;
-    const across = Math.max(1, Math.floor(room / LABELLED_CELL_WIDTH));
-    const share = (points: number): `${number}%` => `${(100 * points) / needed}%`;
+    const padding = narrow ? TIGHT_PADDING : PADDING;
+    const availableWidth =
+      (width - 2 * GUTTER - padding.paddingLeft - padding.paddingRight) / textScale;
+    const requiredWidth = columns.reduce((sum, column) => sum + column.width, timeWidth);
+    const wrapped = requiredWidth > availableWidth;
+    const cellsPerLine = Math.max(1, Math.floor(availableWidth / LABELLED_CELL_WIDTH));
+    const toPercentWidth = (points: number): `${number}%` => `${(100 * points) / requiredWidth}%`;
     return {
       wrapped,
-      variant: needed * BODY_OVER_CAPTION <= room ? "body" : "caption",
-      padding: { paddingHorizontal },
-      timeCell: { width: wrapped ? "100%" : share(timeWidth) },
+      variant: requiredWidth * BODY_OVER_CAPTION <= availableWidth ? "body" : "caption",
+      padding,
+      timeCell: { width: wrapped ? "100%" : toPercentWidth(timeWidth) },
       cells: columns.map((column) =>
-        wrapped ? { minWidth: `${Math.floor(100 / across)}%` } : { width: share(column.width) },
+        wrapped
+          ? { minWidth: `${Math.floor(100 / cellsPerLine)}%` }
+          : { width: toPercentWidth(column.width) },
       ),
     };
   }, [columns, timeWidth, width, narrow, textScale]);
