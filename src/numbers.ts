@@ -11,3 +11,9 @@ export function roundTo(value: number, decimals: number): number {
 export function mean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
+
+/** The minimum and maximum of the non-null `values`, or null when there are none. */
+export function getExtent(values: readonly (number | null)[]): { min: number; max: number } | null {
+  const numbers = values.filter((value) => value !== null);
+  return numbers.length === 0 ? null : { min: Math.min(...numbers), max: Math.max(...numbers) };
+}

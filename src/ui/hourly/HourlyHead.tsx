@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Card } from "@/ui/Card";
-import type { TableShape } from "@/ui/hourly/columns";
-import { useTableLayout } from "@/ui/hourly/useTableLayout";
+import type { Column, TableShape } from "@/ui/hourly/columns";
+import { useTableLayout, type TableLayout } from "@/ui/hourly/useTableLayout";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { GUTTER, TOUCH_TARGET } from "@/ui/theme";
@@ -12,6 +12,19 @@ export const HOURLY_TITLE = "Hour by hour";
 
 interface Props<Row> extends TableShape<Row> {
   aside?: ReactNode;
+}
+
+interface ColumnTitlesProps<Row> {
+  columns: readonly Column<Row>[];
+  layout: TableLayout;
+}
+
+export function ColumnTitles<Row>({ columns, layout }: ColumnTitlesProps<Row>): ReactElement[] {
+  return columns.map(({ title, unit }, index) => (
+    <Text key={title} variant="caption" tone="quiet" style={layout.cells[index]}>
+      {unit ? `${title}\n${unit}` : title}
+    </Text>
+  ));
 }
 
 /** The sticky head of an `HourlyTable`: each column's title over its unit. */
@@ -31,11 +44,7 @@ export function HourlyHead<Row>({ aside, ...shape }: Props<Row>): ReactElement {
           <Text variant="caption" tone="quiet" style={layout.timeCell}>
             Time
           </Text>
-          {shape.columns.map(({ title, unit }, at) => (
-            <Text key={title} variant="caption" tone="quiet" style={layout.cells[at]}>
-              {unit ? `${title}\n${unit}` : title}
-            </Text>
-          ))}
+          <ColumnTitles columns={shape.columns} layout={layout} />
         </View>
       )}
     </Card>

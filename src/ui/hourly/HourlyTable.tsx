@@ -1,19 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
-import { contains, type Span } from "@/time";
+import { contains } from "@/time";
 import { Card } from "@/ui/Card";
 import { Deferred } from "@/ui/Deferred";
-import type { TableShape } from "@/ui/hourly/columns";
+import type { TableData } from "@/ui/hourly/columns";
 import { HourlyRow } from "@/ui/hourly/HourlyRow";
 import { hourLabel, rowAt, tableLines, type Marker, type Timed } from "@/ui/hourly/lines";
 import { MarkerRow } from "@/ui/hourly/MarkerRow";
 import { useTableLayout } from "@/ui/hourly/useTableLayout";
 
-interface Props<Row> extends TableShape<Row> {
-  /** One for each whole hour of the day. */
-  rows: readonly Row[];
-  night: readonly Span[];
-  /** Null on any other day than today. */
-  now: number | null;
+interface Props<Row> extends TableData<Row> {
   chosen?: number | null;
   markers?: readonly Marker[];
   /** With this, a tap opens a row. */

@@ -1,5 +1,6 @@
+import { compassPoint } from "@/geometry";
 import { DASH } from "@/text";
-import type { CalendarDay } from "@/time";
+import type { CalendarDay, Span } from "@/time";
 import type { IconName } from "@/ui/Icon";
 import type { Tone } from "@/ui/theme";
 import type { Unit } from "@/units";
@@ -35,6 +36,14 @@ export interface TableShape<Row> {
   clock24: boolean;
 }
 
+export interface TableData<Row> extends TableShape<Row> {
+  /** One for each whole hour of the day. */
+  rows: readonly Row[];
+  night: readonly Span[];
+  /** Null on any other day than today. */
+  now: number | null;
+}
+
 /** A column of plain readings in one unit. */
 export function unitColumn<Row>(
   title: string,
@@ -51,6 +60,22 @@ export function unitColumn<Row>(
   };
 }
 
+/** A column with the compass point that a wind or swell comes from, and its arrow. */
+export function buildDirectionColumn<Row>(
+  title: string,
+  markTone: Tone,
+  getBearing: (row: Row) => number | null,
+): Column<Row> {
+  return {
+    title,
+    width: 56,
+    cell(row) {
+      const from = getBearing(row);
+      return from === null ? { text: DASH } : { text: compassPoint(from), from, markTone };
+    },
+  };
+}
+
 export function rowSentence<Row>(columns: readonly Column<Row>[], row: Row): string {
   const parts = columns.map(({ title, unit, cell, spoken }) => {
     const { text, note } = cell(row);
@@ -58,4 +83,9 @@ export function rowSentence<Row>(columns: readonly Column<Row>[], row: Row): str
     return spoken?.(row) ?? [title, text, unit, note].filter(Boolean).join(" ");
   });
   return parts.join(", ");
+}
+
+/** False when every cell of the table would be a dash. */
+export function hasAnyValue<Row>(columns: readonly Column<Row>[], rows: readonly Row[]): boolean {
+  return rows.some((row) => columns.some((column) => column.cell(row).text !== DASH));
 }

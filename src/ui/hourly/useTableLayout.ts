@@ -1,12 +1,12 @@
 import { useMemo } from "react";
 import type { ViewStyle } from "react-native";
-import { offsetMinutes } from "@/time";
+import { offsetMinutes, type CalendarDay } from "@/time";
 import type { TableShape } from "@/ui/hourly/columns";
 import { GUTTER } from "@/ui/theme";
 import { useColumn } from "@/ui/useColumn";
 import { useTheme } from "@/ui/useTheme";
 
-const BODY_OVER_CAPTION = 15 / 13;
+export const BODY_OVER_CAPTION = 15 / 13;
 // Cells are left-aligned, so the last one leaves a margin of its own.
 const PADDING = { paddingLeft: GUTTER, paddingRight: 6 };
 const TIGHT_PADDING = { paddingLeft: 10, paddingRight: 3 };
@@ -21,10 +21,15 @@ export interface TableLayout {
   cells: Pick<ViewStyle, "width" | "minWidth">[];
 }
 
+/** In 13 pt type. A zone with a fractional UTC offset has 12-hour labels as wide as "10:30pm". */
+export function getTimeColumnWidth(day: CalendarDay, clock24: boolean): number {
+  return clock24 || offsetMinutes(day.start, day.zone) % 60 === 0 ? 44 : 60;
+}
+
 export function useTableLayout<Row>({ columns, day, clock24 }: TableShape<Row>): TableLayout {
   const { textScale } = useTheme();
   const { width, narrow } = useColumn();
-  const timeWidth = clock24 || offsetMinutes(day.start, day.zone) % 60 === 0 ? 44 : 60;
+  const timeWidth = getTimeColumnWidth(day, clock24);
 
   return useMemo(() => {
     const padding = narrow ? TIGHT_PADDING : PADDING;
