@@ -3,6 +3,8 @@ import type { Source } from "@/forecastSchema";
 import type { Format } from "@/settings/hooks/useFormat";
 import { dateAt, DAY, HOUR } from "@/time";
 
+export const SOURCE_LABELS = { weather: "Weather", waves: "Waves", air: "Air quality" };
+
 /** Models run every 6 to 12 hours, so a day without one means that imports have stopped. */
 const OLD_RUN = DAY;
 

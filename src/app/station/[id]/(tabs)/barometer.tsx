@@ -1,0 +1,1 @@
+export { BarometerTab as default } from "@/barometer/components/BarometerTab";

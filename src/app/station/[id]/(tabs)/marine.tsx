@@ -1,0 +1,1 @@
+export { MarineTab as default } from "@/marine/components/MarineTab";

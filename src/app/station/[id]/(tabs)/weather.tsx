@@ -1,0 +1,1 @@
+export { WeatherTab as default } from "@/weather/components/WeatherTab";

@@ -1,0 +1,1 @@
+export { WindTab as default } from "@/wind/components/WindTab";
