@@ -1,11 +1,11 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import type { Position } from "@/geometry";
-import { isMoonUp, moonEvents } from "@/sky/moon";
+import { getMoonDay, moonEvents } from "@/sky/moon";
 import { moonPhase } from "@/sky/moonPhase";
-import { type SkyEvent, timesOf } from "@/sky/skyEvent";
+import { type SkyEvent, timesOf, sumDurations } from "@/sky/skyEvent";
 import { sunDay, sunEvents } from "@/sky/sun";
-import { calendarDay, HOUR, MINUTE, spanAround } from "@/time";
+import { calendarDay, DAY, HOUR, MINUTE, spanAround } from "@/time";
 import { type Figure, percentile } from "../scorecard";
 import { agreement, eclipseFigures } from "./skyEclipses";
 
@@ -55,16 +55,9 @@ function eventFigure(body: Body, almanac: AlmanacEvent[]): Figure {
 
 function agreesOnPolarDay(expected: PolarDay): boolean {
   const day = calendarDay(expected.date, "UTC");
-  const { rise, set } = EVENT_KINDS[expected.body];
-  const events = EVENTS_OF[expected.body](expected, day);
-  const isUp =
-    expected.body === "sun"
-      ? sunDay(expected, day).night.length === 0
-      : isMoonUp(expected, day.start);
-  return (
-    events.every(({ kind }) => kind !== rise && kind !== set) &&
-    isUp === (expected.state === "alwaysUp")
-  );
+  const up =
+    expected.body === "sun" ? sunDay(expected, day).daylight : getMoonDay(expected, day).up;
+  return sumDurations(up) === (expected.state === "alwaysUp" ? DAY : 0);
 }
 
 function agreesOnQuarter({ phase, time }: Quarter): boolean {

@@ -1,10 +1,11 @@
 import { datesFromTo } from "@/dates";
 import { activityIn, clockHoursOf, ratingOf, TWILIGHT_REACH } from "@/fish/activity";
-import { PERIOD_REACH, periodAround, type SolunarPeriod } from "@/fish/solunar";
+import { PERIOD_REACH, periodAround, type SolunarPeriod, expandSpan } from "@/fish/solunar";
 import { mean } from "@/numbers";
 import { moonEvents } from "@/sky/moon";
 import { moonPhase, type MoonPhase } from "@/sky/moonPhase";
-import { isRiseOrSet, sunEvents } from "@/sky/sun";
+import { isRiseOrSet } from "@/sky/skyEvent";
+import { sunEvents } from "@/sky/sun";
 import type { Station } from "@/station";
 import { calendarDay, overlaps, type Span, spanAround, spanOfDates } from "@/time";
 
@@ -24,13 +25,15 @@ export interface FishDay {
   phase: MoonPhase;
 }
 
-const widened = (span: Span, by: number): Span => ({ start: span.start - by, end: span.end + by });
-
 /** Both ends included. The sky is searched once for the whole range. */
-export function fishDays(station: Station, first: string, last: string): FishDay[] {
+export function fishDays(
+  station: Pick<Station, "lat" | "lon" | "timezone">,
+  first: string,
+  last: string,
+): FishDay[] {
   const range = spanOfDates(first, last, station.timezone);
-  const periods = moonEvents(station, widened(range, PERIOD_REACH.major)).map(periodAround);
-  const twilights = sunEvents(station, widened(range, TWILIGHT_REACH))
+  const periods = moonEvents(station, expandSpan(range, PERIOD_REACH.major)).map(periodAround);
+  const twilights = sunEvents(station, expandSpan(range, TWILIGHT_REACH))
     .filter(isRiseOrSet)
     .map(({ time }) => spanAround(time, TWILIGHT_REACH));
 
@@ -51,6 +54,10 @@ export function fishDays(station: Station, first: string, last: string): FishDay
     const score = Math.floor(mean(hourly));
     return { date, hourly, majors, minors, score, rating: ratingOf(score), phase };
   });
+}
+
+export function getSortedPeriods({ majors, minors }: FishDay): SolunarPeriod[] {
+  return [...majors, ...minors].sort((a, b) => a.start - b.start);
 }
 
 /** The three highest scores of a month, and any day that ties with them. */

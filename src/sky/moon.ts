@@ -2,7 +2,7 @@ import { getMoonPosition } from "suncalc";
 import { angleBetween, type Position } from "@/geometry";
 import { discOf, MOON_RADIUS_KM, type Viewpoint, viewpointAt } from "@/sky/discs";
 import { createMoonPath, type MoonPath } from "@/sky/moonTrack";
-import type { SkyEvent } from "@/sky/skyEvent";
+import { type SkyEvent, splitDayAtCrossings } from "@/sky/skyEvent";
 import { along } from "@/sky/track";
 import { DAY, MINUTE, type Span } from "@/time";
 
@@ -69,8 +69,15 @@ export function moonEvents(position: Position, span: Span): MoonEvent[] {
   return signals.flatMap((signal) => signChanges(signal, span)).sort((a, b) => a.time - b.time);
 }
 
-export function isMoonUp(position: Position, time: number): boolean {
-  return clearance(createMoonPath(), viewpointAt(position), time) > 0;
+/** A day's events, and the spans in which the moon is above and below the horizon. */
+export function getMoonDay(
+  position: Position,
+  day: Span,
+): { events: MoonEvent[]; up: Span[]; down: Span[] } {
+  const events = moonEvents(position, day);
+  const isUpAllDay = (): boolean =>
+    clearance(createMoonPath(), viewpointAt(position), day.start) > 0;
+  return { events, ...splitDayAtCrossings(day, events, isUpAllDay) };
 }
 
 export function moonAzimuth({ lat, lon }: Position, time: number): number {

@@ -1,6 +1,6 @@
 import { getPosition, getTimes } from "suncalc";
 import type { Position } from "@/geometry";
-import { type SkyEvent, timesOf } from "@/sky/skyEvent";
+import { type SkyEvent, splitDayAtCrossings, timesOf } from "@/sky/skyEvent";
 import { type CalendarDay, contains, DAY, roundToMinute, type Span } from "@/time";
 
 /** In the order of a solar day. Dawn and dusk are civil: the sun is 6° below the horizon. */
@@ -26,10 +26,6 @@ export interface SunDay {
   night: Span[];
 }
 
-export function isRiseOrSet({ kind }: SunEvent): boolean {
-  return kind === "sunrise" || kind === "sunset";
-}
-
 /** In time order. Goes by solar days, since only those hold at most one event of a kind. */
 export function sunEvents({ lat, lon }: Position, span: Span): SunEvent[] {
   const solarOffset = (lon / 360) * DAY;
@@ -53,32 +49,15 @@ export function sunAzimuth({ lat, lon }: Position, time: number): number {
   return getPosition(new Date(time), lat, lon).azimuth;
 }
 
-function startsInDaylight({ lat, lon }: Position, day: Span, crossings: SunEvent[]): boolean {
-  if (crossings.length > 0) return crossings[0].kind === "sunset";
-  return !getTimes(new Date((day.start + day.end) / 2), lat, lon).alwaysDown;
-}
-
-function splitDay(
-  position: Position,
-  day: Span,
-  crossings: SunEvent[],
-): Pick<SunDay, "daylight" | "night"> {
-  const daylight: Span[] = [];
-  const night: Span[] = [];
-  let sunIsUp = startsInDaylight(position, day, crossings);
-  let start = day.start;
-  for (const end of [...crossings.map((crossing) => crossing.time), day.end]) {
-    if (end > start) (sunIsUp ? daylight : night).push({ start, end });
-    sunIsUp = !sunIsUp;
-    start = end;
-  }
-  return { daylight, night };
+function isPolarNight({ lat, lon }: Position, day: Span): boolean {
+  return getTimes(new Date((day.start + day.end) / 2), lat, lon).alwaysDown === true;
 }
 
 export function sunDay(position: Position, day: CalendarDay): SunDay {
   const events = sunEvents(position, day);
   const sunrise = timesOf(events, "sunrise").at(0) ?? null;
   const sunset = timesOf(events, "sunset").at(-1) ?? null;
+  const { up, down } = splitDayAtCrossings(day, events, () => !isPolarNight(position, day));
   return {
     events,
     firstLight: timesOf(events, "dawn").at(0) ?? null,
@@ -87,6 +66,7 @@ export function sunDay(position: Position, day: CalendarDay): SunDay {
     lastLight: timesOf(events, "dusk").at(-1) ?? null,
     riseAzimuth_deg: sunrise === null ? null : sunAzimuth(position, sunrise),
     setAzimuth_deg: sunset === null ? null : sunAzimuth(position, sunset),
-    ...splitDay(position, day, events.filter(isRiseOrSet)),
+    daylight: up,
+    night: down,
   };
 }

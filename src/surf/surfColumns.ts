@@ -1,7 +1,7 @@
 import type { Tides } from "@/forecast/tideMonths";
 import { compassPoint } from "@/geometry";
 import type { Format } from "@/settings/hooks/useFormat";
-import { isRiseOrSet } from "@/sky/sun";
+import { isRiseOrSet } from "@/sky/skyEvent";
 import { trainTone } from "@/surf/seaText";
 import type { SurfHour } from "@/surf/surfHour";
 import type { SurfDay } from "@/surf/surfWeek";
@@ -19,12 +19,12 @@ export function surfColumns(format: Format, windSeaOnly: boolean): Column<SurfHo
     windSeaOnly ? (hour.trains.at(0) ?? null) : hour.lead;
   const [main, lesser] = [{ strong: true }, { tone: "quiet" as const }];
   return [
-    unitColumn("Total", format.height, 36, (hour) => hour.total_m, windSeaOnly ? main : lesser),
+    unitColumn("Total", format.height, 35, (hour) => hour.total_m, windSeaOnly ? main : lesser),
     unitColumn("Swell", format.height, 37, (hour) => hour.swell_m, windSeaOnly ? lesser : main),
-    unitColumn("Period", format.period, 43, (hour) => trainOf(hour)?.period_s ?? null, main),
+    unitColumn("Period", format.period, 44, (hour) => trainOf(hour)?.period_s ?? null, main),
     {
       title: "From",
-      width: 54,
+      width: 58,
       cell(hour) {
         const train = trainOf(hour);
         if (!train) return { text: DASH };
@@ -38,7 +38,7 @@ export function surfColumns(format: Format, windSeaOnly: boolean): Column<SurfHo
     {
       title: "Wind",
       unit: format.speed.symbol,
-      width: 54,
+      width: 57,
       cell: ({ wind }) => ({
         text: format.speed.number(wind.kph),
         tone: windTone(wind),

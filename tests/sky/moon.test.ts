@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import { getMoonTimes } from "suncalc";
 import { addDays, datesFromTo } from "@/dates";
-import { isMoonUp, moonAzimuth, moonEvents } from "@/sky/moon";
+import { moonAzimuth, getMoonDay, moonEvents } from "@/sky/moon";
 import { timesOf } from "@/sky/skyEvent";
 import { calendarDay, MINUTE, spanAround, spanOfDates } from "@/time";
-import { clockAt, dayAt, MONTAUK, PLACES, repeatsAmong, TROMSO } from "./places";
+import { clockAt, dayAt, MONTAUK, PLACES, repeatsAmong, spansAt, TROMSO } from "./places";
 
 const YEAR = datesFromTo("2027-01-01", "2027-12-31");
 const eventsOn = (place, date) => moonEvents(place, dayAt(place, date));
@@ -29,12 +29,12 @@ test("an Arctic day keeps its second moonrise", () => {
   expect(new Set(counts)).toEqual(new Set([0, 1, 2]));
 });
 
-test("the moon is up from its rise", () => {
-  const [rise] = timesOf(eventsOn(MONTAUK, "2027-10-14"), "moonrise");
-  expect([rise - MINUTE, rise + MINUTE].map((time) => isMoonUp(MONTAUK, time))).toEqual([
-    false,
-    true,
-  ]);
+test.each([
+  ["until moonset and from moonrise", MONTAUK, "2027-10-14", ["00:00–06:00", "17:24–00:00"]],
+  ["all day when it does not set", TROMSO, "2027-01-20", ["00:00–00:00"]],
+  ["at no time when it does not rise", TROMSO, "2027-06-21", []],
+])("the moon is up %s", (_, position, date, expected) => {
+  expect(spansAt(position, getMoonDay(position, dayAt(position, date)).up)).toEqual(expected);
 });
 
 test.each(PLACES)("a year of days in $timezone holds each event once", (place) => {

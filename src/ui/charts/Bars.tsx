@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { BarChart, type BarChartRenderBarProps } from "react-native-chart-kit/v2";
 import { G, Rect } from "react-native-svg";
 import { ChartFrame } from "@/ui/charts/ChartFrame";
@@ -26,8 +27,10 @@ interface Props {
 }
 
 const SEE_THROUGH = { background: "transparent", plotBackground: "transparent" };
-// A blank label leaves the padding that lines the bars up with the card's text.
-const blankLabel = (): string => " ";
+// chart-kit pads the plot for its labels even while they are hidden.
+const formatEmptyLabel = (): string => "";
+/** Equalises chart-kit's padding, which is larger on the right. */
+const LEFT_INSET = 4;
 
 export function Bars({ bars, max, tone, height, summary }: Props): ReactElement {
   const { colours } = useTheme();
@@ -76,22 +79,24 @@ export function Bars({ bars, max, tone, height, summary }: Props): ReactElement 
   return (
     <ChartFrame bleed height={height} summary={summary}>
       {(width) => (
-        <BarChart
-          data={bars.map(({ value }, place) => ({ place, value }))}
-          xKey="place"
-          yKey="value"
-          width={width}
-          height={height + 12}
-          yDomain={[0, max]}
-          barWidthRatio={0.88}
-          theme={SEE_THROUGH}
-          showHorizontalGridLines={false}
-          showXAxisLabels={false}
-          showYAxisLabels={false}
-          formatYLabel={blankLabel}
-          renderBar={drawBar}
-          accessibilityLabel={summary}
-        />
+        <View style={{ paddingLeft: LEFT_INSET }}>
+          <BarChart
+            data={bars.map(({ value }, index) => ({ index, value }))}
+            xKey="index"
+            yKey="value"
+            width={width - LEFT_INSET}
+            height={height + 12}
+            yDomain={[0, max]}
+            barWidthRatio={0.88}
+            theme={SEE_THROUGH}
+            showHorizontalGridLines={false}
+            showXAxisLabels={false}
+            showYAxisLabels={false}
+            formatYLabel={formatEmptyLabel}
+            renderBar={drawBar}
+            accessibilityLabel={summary}
+          />
+        </View>
       )}
     </ChartFrame>
   );

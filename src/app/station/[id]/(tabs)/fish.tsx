@@ -1,0 +1,1 @@
+export { FishTab as default } from "@/fish/components/FishTab";

@@ -1,0 +1,1 @@
+export { SkyTab as default } from "@/sky/components/SkyTab";
