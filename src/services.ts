@@ -1,5 +1,7 @@
+import type { ComponentType } from "react";
 import type { ForecastReply } from "@/forecastSchema";
 import type { Position } from "@/geometry";
+import type { MapSurfaceProps } from "@/mapSurface";
 import type { Suggestion } from "@/suggestionSchema";
 import type { TidesReply } from "@/tidesSchema";
 
@@ -17,9 +19,10 @@ export interface SuggestionService {
 
 export interface LocationService {
   /** Reads the permission without asking the user. */
-  isGranted(): Promise<boolean>;
-  askPermission(): Promise<boolean>;
-  position(): Promise<Position>;
+  getPermissionStatus(): Promise<"granted" | "denied" | "undetermined">;
+  /** Resolves with whether access is granted. It prompts only when access is not yet granted. */
+  requestPermission(): Promise<boolean>;
+  getPosition(): Promise<Position>;
 }
 
 /** The part of AsyncStorage that the app uses. */
@@ -48,6 +51,7 @@ export interface LocaleHints {
 export interface Services {
   forecasts: ForecastService;
   suggestions: SuggestionService;
+  MapSurface: ComponentType<MapSurfaceProps>;
   location: LocationService;
   openSystemSettings(): Promise<void>;
   /** Reports the present state soon after subscribing, then each change. */

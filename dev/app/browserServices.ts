@@ -3,6 +3,7 @@ import { createDeviceServices } from "@/device/deviceServices";
 import type { Services, Unsubscribe } from "@/services";
 import { showToast } from "@/ui/useToast";
 import { switchedTime, type Switches } from "../switches";
+import { BrowserMap } from "./map/BrowserMap";
 
 const DEFAULT_FONT_SIZE = 16;
 
@@ -20,6 +21,7 @@ export function createBrowserServices(apiUrl: string, switches: Switches): Servi
 
   return {
     ...device,
+    MapSurface: BrowserMap,
     clock: { ...device.clock, now: () => switchedTime(switches) },
     // Moving the clock is like coming back to the app at another time.
     onForeground: (listener) =>

@@ -10,9 +10,9 @@ import { createHttpApi } from "@/device/httpApi";
 import type { LocaleHints, LocationService, Services, Unsubscribe } from "@/services";
 
 const location: LocationService = {
-  isGranted: async () => (await Location.getForegroundPermissionsAsync()).granted,
-  askPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
-  async position() {
+  getPermissionStatus: async () => (await Location.getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
+  async getPosition() {
     const { coords } = await Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.Balanced,
     });

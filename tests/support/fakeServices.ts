@@ -1,3 +1,4 @@
+import type { MapSurfaceProps } from "@/mapSurface";
 import type { LocaleHints, Services } from "@/services";
 import type { Station } from "@/station";
 import { findStation } from "@/stations/catalogue";
@@ -54,11 +55,11 @@ export function createFakeServices(options: FakeOptions = {}) {
       ),
     },
     suggestions: { send: jest.fn(async (_suggestion: Suggestion) => reachServer()) },
-    MapSurface: (() => null) as Services["MapSurface"],
+    MapSurface: jest.fn((_props: MapSurfaceProps) => null),
     location: {
-      isGranted: jest.fn(async () => false),
-      askPermission: jest.fn(async () => true),
-      position: jest.fn(async () => ({ lat: 48.38, lon: -4.49 })),
+      getPermissionStatus: jest.fn().mockResolvedValue("undetermined"),
+      requestPermission: jest.fn(async () => true),
+      getPosition: jest.fn(async () => ({ lat: 48.38, lon: -4.49 })),
     },
     openSystemSettings: jest.fn(async () => undefined),
     onConnectivity(listener: (online: boolean) => void) {

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { dayOfMonth, longDate, longMonth, offsetText, shortMonth, shortWeekday } from "@/dateText";
-import { services } from "@/services";
+import { dayOfMonth, shortMonth, shortWeekday } from "@/dateText";
 import { DateChoices } from "@/station-view/components/DateChoices";
 import { useOpenStation } from "@/stations/hooks/useOpenStation";
-import { offsetMinutes } from "@/time";
+import { getUtcOffsetLabel } from "@/stations/utcOffsetLabel";
 import { Icon } from "@/ui/Icon";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
@@ -20,14 +19,13 @@ export function DatePicker({ withMonths }: { withMonths: boolean }): ReactElemen
   const shownMonth = withMonths ? month : null;
   const dayText = isToday ? "Today" : `${shortWeekday(day.date)} ${dayOfMonth(day.date)}`;
   const shownTime = shownMonth ? Date.parse(`${shownMonth}-15`) : focusTime;
-  const offset = offsetMinutes(shownTime, day.zone);
-  const zoneNote = offset === services().clock.offsetMinutes(shownTime) ? null : offsetText(offset);
+  const offsetLabel = getUtcOffsetLabel(shownTime, day.zone);
   const shown = shownMonth ? shortMonth(shownMonth) : dayText;
 
   return (
     <>
       <Touchable
-        label={[shown, zoneNote, "choose a date"].filter(Boolean).join(", ")}
+        label={[shown, offsetLabel, "choose a date"].filter(Boolean).join(", ")}
         onPress={() => setOpen(true)}
         style={styles.pill}
       >
@@ -35,9 +33,9 @@ export function DatePicker({ withMonths }: { withMonths: boolean }): ReactElemen
           <Text weight="semibold" tone="action">
             {shown}
           </Text>
-          {zoneNote && (
+          {offsetLabel && (
             <Text variant="axis" tone="quiet" style={styles.zone}>
-              {zoneNote}
+              {offsetLabel}
             </Text>
           )}
         </View>
