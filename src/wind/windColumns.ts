@@ -10,25 +10,24 @@ export function buildWindColumns(speedUnit: Unit): Column<SeaHour>[] {
     unitColumn("Wind", speedUnit, 38, (hour) => hour.wind_kph, { strong: true }),
     unitColumn("Gust", speedUnit, 38, (hour) => hour.gust_kph),
     buildDirectionColumn("From", "action", (hour) => hour.wind_deg),
-    {
-      title: "Force",
-      width: 43,
-      cell: ({ wind_kph }) => ({
-        text: wind_kph === null ? DASH : String(beaufortForce(wind_kph)),
-      }),
-    },
   ];
 }
 
+export const FORCE_COLUMN: Column<SeaHour> = {
+  title: "Force",
+  width: 38,
+  cell: ({ wind_kph }) => ({ text: wind_kph === null ? DASH : String(beaufortForce(wind_kph)) }),
+};
+
+/** The Beaufort force with its name and its visible effect on `surface`. */
 export function buildConditionColumn(surface: Surface): Column<SeaHour> {
   return {
-    title: "Condition",
-    width: 112,
+    title: "Force",
+    width: 126,
     cell({ wind_kph }) {
       const condition = getWindCondition(wind_kph, surface);
-      return condition
-        ? { text: condition.name, strong: true, note: condition.effect }
-        : { text: DASH };
+      if (!condition) return { text: DASH };
+      return { text: `${condition.force} ${condition.name}`, strong: true, note: condition.effect };
     },
   };
 }

@@ -1,6 +1,5 @@
-import { useMemo } from "react";
 import { useSettings } from "@/settings/hooks/useSettings";
-import { sunDay } from "@/sky/sun";
+import { useSunDay } from "@/sky/hooks/useSunDay";
 import { useOpenStation } from "@/stations/hooks/useOpenStation";
 import type { CalendarDay, Span } from "@/time";
 
@@ -20,7 +19,7 @@ export interface Timeline {
 export function useTimeline(): Timeline {
   const { station, day, isToday, focusTime } = useOpenStation();
   const { clock24 } = useSettings();
-  const { night } = useMemo(() => sunDay(station, day), [station, day]);
+  const { night } = useSunDay(station, day);
   return {
     day,
     night,

@@ -43,7 +43,7 @@ export function TimeOverlay({ plot, span, labels, night, now }: Props): ReactEle
           width={getX(end) - getX(start)}
           height={plot.height}
           fill={PALETTES.dark.page}
-          fillOpacity={dark ? 0.3 : 0.06}
+          fillOpacity={dark ? 0.22 : 0.06}
         />
       ))}
       {now !== null && <TimeMarker x={getX(now)} top={plot.y} bottom={bottom} />}
