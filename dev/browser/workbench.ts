@@ -19,7 +19,7 @@ export interface Workbench extends ServedApp {
   open(path: string, phone?: Phone): Promise<Page>;
 }
 
-function findChromium(): string {
+export function findChromium(): string {
   try {
     return (
       process.env.CHROMIUM_PATH ?? execSync("command -v chromium", { encoding: "utf8" }).trim()
