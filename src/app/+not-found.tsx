@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { DeadEnd } from "@/ui/DeadEnd";
-
-export default function PageNotFound(): ReactElement {
-  return <DeadEnd title="Page not found" text="This link does not lead anywhere in Foreshore." />;
-}
+export { PageNotFound as default } from "@/ui/PageNotFound";
