@@ -7,6 +7,7 @@ export interface StationTab extends TabItem {
 }
 
 export const STATION_TABS: readonly StationTab[] = [
+  { name: "index", title: "Summary", icon: "view-grid-outline" },
   { name: "tides", title: "Tides", icon: "waves", hasMonthTable: true },
   { name: "surf", title: "Surf", icon: "surfing" },
   { name: "fish", title: "Fish", icon: "fish", hasMonthTable: true },

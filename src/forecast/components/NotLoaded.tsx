@@ -5,6 +5,8 @@ import { Button } from "@/ui/Button";
 import { Outline } from "@/ui/Outline";
 import { StateCard } from "@/ui/StateCard";
 
+export const NO_DATA_MESSAGE = "No data yet. Connect to load this station.";
+
 interface Props {
   loaded: Loaded<unknown>;
   /** Follows "Could not load": "the tides". */
@@ -20,12 +22,7 @@ export function NotLoaded({ loaded, subject, outline }: Props): ReactElement | n
 
   if (!online && loaded.state !== "loading") {
     return (
-      <StateCard
-        icon="cloud-off-outline"
-        tone="quiet"
-        title="Offline"
-        text="No data yet. Connect to load this station."
-      />
+      <StateCard icon="cloud-off-outline" tone="quiet" title="Offline" text={NO_DATA_MESSAGE} />
     );
   }
   if (loaded.error === null || loaded.fetching) return <Outline cardHeights={outline} />;

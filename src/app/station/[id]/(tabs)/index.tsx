@@ -1,1 +1,1 @@
-export { TidesTab as default } from "@/tides/components/TidesTab";
+export { SummaryTab as default } from "@/summary/components/SummaryTab";
