@@ -30,10 +30,10 @@ function withRequiredMapsKey(config: ExpoConfig, apiKey: string | undefined): Ex
 }
 
 export default function createAppConfig(): ExpoConfig {
-  const { NODE_ENV, EXPO_PUBLIC_API_URL, ANDROID_MAPS_API_KEY } = process.env;
+  const nodeEnv = process.env.NODE_ENV;
   // Some Expo commands evaluate this file once before they set NODE_ENV and load the .env files.
-  if (NODE_ENV) validateApiUrl(EXPO_PUBLIC_API_URL?.trim(), NODE_ENV === "production");
-  const mapsApiKey = ANDROID_MAPS_API_KEY?.trim();
+  if (nodeEnv) validateApiUrl(process.env.EXPO_PUBLIC_API_URL?.trim(), nodeEnv === "production");
+  const mapsApiKey = process.env.ANDROID_MAPS_API_KEY?.trim();
 
   const config: ExpoConfig = {
     name: "Foreshore",

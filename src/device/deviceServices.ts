@@ -1,11 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { addEventListener, configure } from "@react-native-community/netinfo";
 import { randomUUID } from "expo-crypto";
-import { selectionAsync } from "expo-haptics";
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from "expo-haptics";
 import { openSettings } from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
 import * as Location from "expo-location";
-import { AppState, useWindowDimensions } from "react-native";
+import { AppState, Platform, useWindowDimensions } from "react-native";
 import { createHttpApi } from "@/device/httpApi";
 import type { LocaleHints, LocationService, Services, Unsubscribe } from "@/services";
 
@@ -40,6 +40,12 @@ function locale(): LocaleHints {
   return { region: regionCode, measurementSystem, temperatureUnit, uses24hourClock };
 }
 
+function playHapticTick(): void {
+  // On Android, selectionAsync uses the Vibrator API, which expo-haptics advises against.
+  if (Platform.OS === "android") void performAndroidHapticsAsync(AndroidHaptics.Clock_Tick);
+  else void selectionAsync();
+}
+
 function useTextScale(): number {
   return useWindowDimensions().fontScale;
 }
@@ -56,7 +62,7 @@ export function createDeviceServices(apiUrl: string): Omit<Services, "MapSurface
     clock: { now: () => Date.now(), offsetMinutes: (time) => -new Date(time).getTimezoneOffset() },
     newId: randomUUID,
     locale,
-    hapticTick: () => void selectionAsync(),
+    hapticTick: playHapticTick,
     useTextScale,
   };
 }

@@ -7,6 +7,9 @@ import { guardScreen } from "@/ui/CrashGuard";
 import { ToastHost } from "@/ui/ToastHost";
 import { showToast } from "@/ui/useToast";
 
+// From iOS 26 the back gesture covers the whole screen by default, and would capture chart drags.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function AppShell(): ReactElement | null {
   const ready = useStartup();
   const saveFailed = useSaveFailed();
@@ -19,7 +22,7 @@ export function AppShell(): ReactElement | null {
   if (!ready) return null;
   return (
     <Themed>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={guardScreen} />
+      <Stack screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen} />
       <ToastHost />
     </Themed>
   );

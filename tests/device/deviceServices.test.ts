@@ -12,7 +12,7 @@ jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
 jest.mock("expo-location", () => ({
   Accuracy: { Balanced: 3 },
   getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 48.4, longitude: -4.5 } })),
-  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: "denied" })),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
 jest.mock("expo-localization", () => ({
@@ -24,17 +24,17 @@ const services = createDeviceServices("https://foreshore.invalid");
 
 beforeEach(() => jest.clearAllMocks());
 
-test("isGranted reads the location permission without prompting", async () => {
-  expect(await services.location.isGranted()).toBe(false);
+test("getPermissionStatus reads the location permission without prompting", async () => {
+  expect(await services.location.getPermissionStatus()).toBe("denied");
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
-test("askPermission returns the result of the foreground permission request", async () => {
-  expect(await services.location.askPermission()).toBe(true);
+test("requestPermission returns the result of the foreground permission request", async () => {
+  expect(await services.location.requestPermission()).toBe(true);
 });
 
-test("position returns the coordinates of one fix", async () => {
-  expect(await services.location.position()).toEqual({ lat: 48.4, lon: -4.5 });
+test("getPosition returns the coordinates of one fix", async () => {
+  expect(await services.location.getPosition()).toEqual({ lat: 48.4, lon: -4.5 });
 });
 
 test("openSystemSettings calls expo-linking", async () => {
