@@ -22,8 +22,10 @@ export const clickByName = (page, name, role = "button") =>
 
 export async function waitForIdle(page) {
   await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
-  // Sections below the fold are drawn once the browser has nothing more urgent to do.
-  await page.evaluate("new Promise((done) => setTimeout(() => requestIdleCallback(done), 300))");
+  // Deferred sections render before the idle callback. Headless Chromium may never start an idle
+  // period on a static page, hence the timeout.
+  await page.waitForTimeout(300);
+  await page.evaluate("new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }))");
 }
 
 // Text, icon glyphs aside, that pokes out of an ancestor that does not scroll sideways.
