@@ -16,7 +16,14 @@ const project = (platform, testMatch) => ({
   // These folders run on Node's own test runner.
   testPathIgnorePatterns: ["<rootDir>/tests/(server|scripts|dev|browser)/"],
   setupFilesAfterEnv: ["<rootDir>/tests/setup.ts"],
-  moduleNameMapper: { "^@/assets/(.*)$": "<rootDir>/assets/$1", "^@/(.*)$": "<rootDir>/src/$1" },
+  moduleNameMapper: {
+    "^@/assets/(.*)$": "<rootDir>/assets/$1",
+    "^@/(.*)$": "<rootDir>/src/$1",
+    // The "react-native" entries that Metro resolves. Jest's default, "main", is a precompiled build.
+    "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join("|")})`],
 });
 
