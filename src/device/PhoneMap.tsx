@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, type MapPressEvent, type Region } from "react-native-maps";
+import { useScreenReaderEnabled } from "@/device/useScreenReaderEnabled";
 import { projectLatitude, projectLongitude, unprojectPoint } from "@/map/mercator";
 import type { MapMarker, MapRegion, MapSurfaceProps } from "@/mapSurface";
 import { useTheme } from "@/ui/useTheme";
@@ -56,6 +57,7 @@ export function PhoneMap({
 }: MapSurfaceProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const colourScheme = useTheme().dark ? "dark" : "light";
+  const isScreenReaderEnabled = useScreenReaderEnabled();
   const orderedMarkers = useAppendOnlyOrder(markers);
 
   useImperativeHandle(
@@ -93,7 +95,8 @@ export function PhoneMap({
           key={marker.key}
           coordinate={{ latitude: marker.lat, longitude: marker.lon }}
           anchor={CENTRE_ANCHOR}
-          accessibilityLabel={marker.label}
+          // Native markers ignore `accessibilityLabel`. `title` is read aloud, but adds a callout.
+          title={isScreenReaderEnabled ? marker.label : undefined}
           stopPropagation
           onPress={marker.onPress}
         >
