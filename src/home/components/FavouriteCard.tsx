@@ -72,7 +72,7 @@ export function FavouriteCard({
               onAccessibilityAction={handleAccessibilityAction}
             />
           ) : (
-            <Card title={title} aside={menuButton}>
+            <Card title={title} aside={<View style={styles.cornerButton}>{menuButton}</View>}>
               <Text variant="caption" tone="quiet">
                 This version of Foreshore has no station “{stationId}”. Update the app, or remove
                 it.
@@ -87,5 +87,6 @@ export function FavouriteCard({
 
 const styles = StyleSheet.create({
   card: { marginBottom: CARD_GAP, borderRadius: GUTTER },
+  cornerButton: { marginVertical: -10, marginRight: -12 },
   draggedCard: { boxShadow: "0 6px 20px rgba(0, 0, 0, 0.25)" },
 });

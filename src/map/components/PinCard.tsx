@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import type { Station } from "@/station";
 import { navigateToStation } from "@/stations/navigateToStation";
 import { TidePreviewCard } from "@/tides/components/TidePreviewCard";
 import { IconButton } from "@/ui/IconButton";
 import { GUTTER } from "@/ui/theme";
+import { themedSheet } from "@/ui/useTheme";
 
 /** Keeps the map provider's logo and legal link visible. */
 const ATTRIBUTION_HEIGHT = 36;
@@ -16,6 +17,7 @@ interface Props {
 
 /** The selected pin's card. It scrolls when large text makes it taller than the map. */
 export function PinCard({ station, onClose }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <View aria-live="polite" style={styles.overlay}>
       <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
@@ -30,7 +32,7 @@ export function PinCard({ station, onClose }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedSheet(({ colours }) => ({
   overlay: {
     position: "absolute",
     left: GUTTER,
@@ -38,7 +40,10 @@ const styles = StyleSheet.create({
     bottom: ATTRIBUTION_HEIGHT,
     maxHeight: "85%",
     borderRadius: GUTTER,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.card,
     boxShadow: "0 4px 16px rgba(0, 0, 0, 0.25)",
   },
   scrollView: { borderRadius: GUTTER },
-});
+}));
