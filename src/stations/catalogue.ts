@@ -2,6 +2,11 @@ import packed from "@/assets/data/stations.json";
 import type { Station } from "@/station";
 import { once } from "@/stations/once";
 
+export interface PositionColumns {
+  lats: readonly number[];
+  lons: readonly number[];
+}
+
 const lines = once(() => ({
   ids: packed.ids.split("\n"),
   details: packed.details.split("\n"),
@@ -17,10 +22,12 @@ const rowsById = once(() => {
 
 const decoded = new Map<number, Station>();
 
-function decodeTides(gaugeIndex: string, km: string): Pick<Station, "gauge" | "meanSpringRange_m"> {
-  if (gaugeIndex === "") return { meanSpringRange_m: null, gauge: null };
-  const [id, row, range] = lines().gauges[Number(gaugeIndex)].split("|");
-  const [name] = lines().details[Number(row)].split("|");
+function decodeTides(
+  gaugeIndex?: string,
+  km?: string,
+): Pick<Station, "gauge" | "meanSpringRange_m"> {
+  if (gaugeIndex === undefined) return { meanSpringRange_m: null, gauge: null };
+  const [id, name, range] = lines().gauges[Number(gaugeIndex)].split("|");
   return { meanSpringRange_m: Number(range), gauge: { id, name, distance_km: Number(km) } };
 }
 
@@ -63,6 +70,6 @@ export function allStations(): Station[] {
 }
 
 /** By row, with no station decoded. */
-export function stationPositions(): { lats: readonly number[]; lons: readonly number[] } {
+export function stationPositions(): PositionColumns {
   return { lats: packed.lats, lons: packed.lons };
 }

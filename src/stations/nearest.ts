@@ -1,28 +1,71 @@
 import { distanceKm, type Position } from "@/geometry";
 import type { Station } from "@/station";
-import { stationAt, stationPositions } from "@/stations/catalogue";
+import { stationAt, stationPositions, type PositionColumns } from "@/stations/catalogue";
 
 export interface NearbyStation {
   station: Station;
   distance_km: number;
 }
 
-const RADIANS = Math.PI / 180;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+function haversine(degrees: number): number {
+  return Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+}
+
+/** The great-circle distance from `origin`, in degrees of arc. */
+function getArcDegrees(origin: Position, lat: number, lon: number): number {
+  const cosines = Math.cos(origin.lat * RADIANS_PER_DEGREE) * Math.cos(lat * RADIANS_PER_DEGREE);
+  const sum = haversine(lat - origin.lat) + cosines * haversine(lon - origin.lon);
+  return (2 * Math.asin(Math.sqrt(Math.min(1, sum)))) / RADIANS_PER_DEGREE;
+}
+
+/** The largest longitude difference of any point within `arc` degrees of `origin`. */
+function getMaxLonDifference(origin: Position, arc: number): number {
+  if (arc + Math.abs(origin.lat) >= 90) return 180;
+  const sine = Math.sin(arc * RADIANS_PER_DEGREE) / Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return Math.asin(sine) / RADIANS_PER_DEGREE;
+}
+
+/**
+ * The `count` rows nearest to `origin`, nearest first. One pass with a shrinking bounding box is
+ * faster than building a spatial index for a query that runs about once per session.
+ */
+export function findNearestRows(
+  { lats, lons }: PositionColumns,
+  origin: Position,
+  count: number,
+): number[] {
+  const { lat, lon } = origin;
+  const nearest: { row: number; arc: number }[] = [];
+  let south = -90;
+  let north = 90;
+  let maxLonDifference = 180;
+  for (let row = 0; row < lats.length; row++) {
+    const rowLat = lats[row];
+    if (rowLat < south || rowLat > north) continue;
+    const lonDifference = Math.abs(lons[row] - lon);
+    if (lonDifference > maxLonDifference && 360 - lonDifference > maxLonDifference) continue;
+
+    const arc = getArcDegrees(origin, rowLat, lons[row]);
+    let index = nearest.length;
+    while (index > 0 && nearest[index - 1].arc > arc) index--;
+    if (index >= count) continue;
+    nearest.splice(index, 0, { row, arc });
+    if (nearest.length <= count) continue;
+
+    nearest.pop();
+    const maxArc = nearest[count - 1].arc;
+    south = lat - maxArc;
+    north = lat + maxArc;
+    maxLonDifference = getMaxLonDifference(origin, maxArc);
+  }
+  return nearest.map(({ row }) => row);
+}
 
 /** Nearest first. */
 export function nearestStations(position: Position, count: number): NearbyStation[] {
-  const { lats, lons } = stationPositions();
-  const haversine = (degrees: number): number => Math.sin((degrees * RADIANS) / 2) ** 2;
-  const cosine = Math.cos(position.lat * RADIANS);
-  return lats
-    .map((lat, row) => ({
-      row,
-      apart:
-        haversine(lat - position.lat) +
-        cosine * Math.cos(lat * RADIANS) * haversine(lons[row] - position.lon),
-    }))
-    .sort((a, b) => a.apart - b.apart)
-    .slice(0, count)
-    .map(({ row }) => stationAt(row))
+  return findNearestRows(stationPositions(), position, count)
+    .map(stationAt)
     .map((station) => ({ station, distance_km: distanceKm(position, station) }));
 }
