@@ -15,7 +15,8 @@ const { result } = concurrently(
       name: "app",
       command: `expo start --localhost --port ${APP_PORT}`,
       cwd: import.meta.dirname,
-      env: { ...LOCAL_EXPO, EXPO_PUBLIC_API_URL: apiUrl },
+      // Metro cannot serve a lazy bundle for a module outside dev/, such as the map's coastlines.
+      env: { ...LOCAL_EXPO, EXPO_PUBLIC_API_URL: apiUrl, EXPO_NO_METRO_LAZY: "1" },
     },
   ],
   { killOthersOn: ["failure", "success"] },

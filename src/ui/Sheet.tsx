@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/ui/IconButton";
@@ -22,7 +22,9 @@ export function Sheet({ title, open, onClose, children }: Props): ReactElement {
     <Modal
       aria-label={title}
       isVisible={open}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
       backdropOpacity={0.5}
       animationInTiming={220}
@@ -48,6 +50,7 @@ export function Sheet({ title, open, onClose, children }: Props): ReactElement {
 }
 
 const useSheet = themedSheet(({ colours }) => ({
+  backdrop: { flex: 1, backgroundColor: "black" },
   modal: { margin: 0, justifyContent: "flex-end", alignItems: "center" },
   sheet: {
     width: "100%",
