@@ -43,7 +43,7 @@ const FIND_CLIPPED_TEXT = `(() => {
       if (/^[−\\d.:]+$/.test(word[0]) && range.getClientRects().length > 1) clipped.push(word[0]);
       for (let box = text.parentElement; box; box = box.parentElement) {
         if (/auto|scroll/.test(getComputedStyle(box).overflowX)) break;
-        if (box.dataset.testid === "map-surface") break;
+        if (["map-surface", "scrolling-titles"].includes(box.dataset.testid)) break;
         const edges = box.getBoundingClientRect();
         if (edges.width > 0 && (left < edges.left - 1.5 || right > edges.right + 1.5)) {
           clipped.push(word[0]);

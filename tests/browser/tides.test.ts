@@ -34,6 +34,19 @@ test("acceptance check 4: the curve's labels match today's row of the month tabl
   assert.match(row, new RegExp(`${coefficient}$`));
 });
 
+test("acceptance check 5: a range equal to the mean spring range reads 100, very strong", async () => {
+  const page = await app.open("/");
+  await page.route("**/tides?*", async (route) => {
+    const reply = await (await route.fetch()).json();
+    const events = [reply.before, ...reply.tides.flatMap((day) => day.events), reply.after];
+    for (const event of events) event.height_m = event.type === "HIGH" ? 5 : 1;
+    await route.fulfill({ json: { ...reply, meanSpringRange_m: 4 } });
+  });
+  await page.goto(getTabPath("brest", "tides"));
+  assert.equal(await page.getByTestId("coefficient").innerText(), "100");
+  await waitForText(page, /^Very strong$/);
+});
+
 test("acceptance check 8: a cached station reopens offline, with the banner and its time", async () => {
   const page = await app.open(getTabPath("brest", "tides"));
   const labels = await curveLabels(page);

@@ -15,7 +15,7 @@ function serving(overrides, options?) {
   return fake;
 }
 
-test("acceptance check 5: a range equal to the mean spring range reads 100, very strong", async () => {
+test("a range equal to the mean spring range reads 100, very strong", async () => {
   const turns = Array.from({ length: 400 }, (_, step) => ({
     time: NOW + (step - 100) * 6 * HOUR + HOUR,
     height_m: step % 2 ? 5 : 1,
