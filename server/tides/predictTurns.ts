@@ -3,18 +3,24 @@ import type { TideTurn } from "@/tidesSchema";
 import { contains, DAY, MINUTE, roundToMinute, type Span } from "@/time";
 import { gaugeConstants, type GaugeConstants } from "./gauges";
 import { harmonicTurns } from "./harmonicTurns";
-import { withoutStands } from "./stands";
+import { removeStands } from "./stands";
 
 /** A turn is judged by its neighbours, so this many are found beyond each end of a span. */
 const CONTEXT_TURNS = 4;
 /** Where there is almost no tide, those neighbours can be months away. */
 const MARGINS = [2 * DAY, 16 * DAY, 128 * DAY, 1024 * DAY];
 
-/** Doodson's test for shallow-water tides strong enough to split a high or a low in two. */
-function hasDoubleTides({ harmonics }: GaugeConstants): boolean {
-  const amplitude = (wanted: string): number =>
-    harmonics.find(({ name }) => name === wanted)?.amplitude ?? 0;
-  return amplitude("M4") + amplitude("MS4") > 0.25 * amplitude("M2");
+/**
+ * The mean range of a gauge where two turns close together can only be a double high or low: its
+ * tide is semidiurnal, or its overtides are strong. Null elsewhere, since a mixed tide has real
+ * turns that are close together.
+ */
+function getDoubleTideRange({ harmonics }: GaugeConstants): number | null {
+  const sumAmplitudes = (...names: string[]): number =>
+    harmonics.reduce((sum, { name, amplitude }) => sum + (names.includes(name) ? amplitude : 0), 0);
+  const isSemidiurnal = sumAmplitudes("K1", "O1") < 0.25 * sumAmplitudes("M2", "S2");
+  const hasStrongOvertides = sumAmplitudes("M4", "MS4") > 0.25 * sumAmplitudes("M2");
+  return isSemidiurnal || hasStrongOvertides ? 2 * sumAmplitudes("M2") : null;
 }
 
 function withOffsets(turn: TideTurn, offsets: NonNullable<GaugeConstants["offsets"]>): TideTurn {
@@ -29,10 +35,10 @@ function withOffsets(turn: TideTurn, offsets: NonNullable<GaugeConstants["offset
 
 function turnsCovering(gauge: GaugeConstants, span: Span): TideTurn[] {
   const { harmonics, meanLevel_m, offsets } = gauge;
-  let turns = withoutStands(harmonicTurns(harmonics, meanLevel_m, span), hasDoubleTides(gauge));
+  let turns = removeStands(harmonicTurns(harmonics, meanLevel_m, span), getDoubleTideRange(gauge));
   if (offsets) {
     const shifted = turns.map((turn) => withOffsets(turn, offsets));
-    turns = withoutStands(shifted, false);
+    turns = removeStands(shifted, null);
   }
   return turns.map(({ time, height_m, type }) => ({
     time: roundToMinute(time),

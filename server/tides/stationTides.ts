@@ -2,7 +2,7 @@ import { datesFromTo } from "@/dates";
 import type { Station } from "@/station";
 import { dayCoefficient } from "@/tides/coefficient";
 import type { TideEvent, TidesReply, TideTurn } from "@/tidesSchema";
-import { calendarDay, contains, spanOfDates, toIso } from "@/time";
+import { calendarDay, spanOfDates, toIso } from "@/time";
 import { gaugeNotes } from "./gauges";
 import { predictTurnsAround } from "./predictTurns";
 
@@ -31,19 +31,29 @@ export function stationTides(station: Station, first: string, last: string): Tid
   const before = turns.at(0);
   const after = turns.at(-1);
 
+  // turns[0] precedes the range. Each day takes turns[startIndex] up to, but not, turns[endIndex].
+  let endIndex = 1;
+  const tides = datesFromTo(first, last).map((date) => {
+    const day = calendarDay(date, timezone);
+    const startIndex = endIndex;
+    while (endIndex < turns.length && turns[endIndex].time < day.end) endIndex++;
+    return {
+      date,
+      events: turns.slice(startIndex, endIndex).map(toEvent),
+      coefficient: dayCoefficient(
+        turns.slice(startIndex - 1, endIndex + 1),
+        day,
+        meanSpringRange_m,
+      ),
+    };
+  });
+
   return {
     gauge,
     meanSpringRange_m,
     ...gaugeNotes(gauge.id),
     before: before ? toEvent(before) : null,
     after: after ? toEvent(after) : null,
-    tides: datesFromTo(first, last).map((date) => {
-      const day = calendarDay(date, timezone);
-      return {
-        date,
-        events: turns.filter(({ time }) => contains(day, time)).map(toEvent),
-        coefficient: dayCoefficient(turns, day, meanSpringRange_m),
-      };
-    }),
+    tides,
   };
 }
