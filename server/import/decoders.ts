@@ -1,4 +1,5 @@
 // ecCodes runs in child processes: not every build is thread-safe, and a damaged file can crash it.
+import { statSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import workerpool from "workerpool";
@@ -8,8 +9,10 @@ import type { Coordinates } from "./grib/decode";
 import { eccodes } from "./grib/eccodes";
 import type { ModelField, Scan } from "./scanFile";
 
-/** Each takes about 150 MB. */
-const MOST_PROCESSES = 4;
+/** Each worker process uses about 150 MB. */
+const MAX_WORKERS = 4;
+/** Below this much input, starting another worker takes longer than it saves. */
+const INPUT_BYTES_PER_WORKER = 3_000_000;
 
 export interface Decoders {
   scan(path: string): Promise<Scan>;
@@ -20,11 +23,13 @@ export interface Decoders {
 }
 
 /** Throws if ecCodes is not installed. */
-export function startDecoders(): Decoders {
+export function startDecoders(files: readonly string[]): Decoders {
   eccodes();
+  const inputBytes = files.reduce((sum, path) => sum + statSync(path).size, 0);
+  const usefulWorkerCount = 1 + Math.floor(inputBytes / INPUT_BYTES_PER_WORKER);
   const pool = workerpool.pool(fileURLToPath(new URL("decoderProcess.ts", import.meta.url)), {
     workerType: "process",
-    maxWorkers: Math.min(availableParallelism(), MOST_PROCESSES),
+    maxWorkers: Math.min(usefulWorkerCount, availableParallelism(), MAX_WORKERS),
     forkOpts: { execArgv: ["--import", "tsx"], serialization: "advanced" },
   });
 

@@ -16,6 +16,11 @@ function unit(symbol: string, low: number, high: number, factor = 1, offset = 0)
   return { symbol, possible: [low, high], toStored: (value) => value * factor + offset };
 }
 
+/** Clamps to `max`, in the stored unit, values that would overflow a sample and read as unknown. */
+function capUnit(max: number, { toStored, ...rest }: Unit): Unit {
+  return { ...rest, toStored: (value) => Math.min(max, toStored(value)) };
+}
+
 // Packing can leave a value a little outside its natural bounds.
 const KELVIN = unit("K", 150, 380, 1, -273.15);
 const PERCENT = unit("%", -1, 120);
@@ -23,13 +28,13 @@ const FRACTION = unit("of 1", -0.01, 1.01, 100);
 const PASCALS = unit("Pa", 84_000, 112_000, 0.01);
 const WIND = unit("m/s", -125, 125, 3.6);
 const GUST = unit("m/s", -0.1, 165, 3.6);
-const VISIBILITY = unit("m", -1, 1e6, 0.001);
+const VISIBILITY = capUnit(250, unit("m", -1, 1e6, 0.001));
 const RAIN_MM = unit("mm", -1, 9000);
 const RAIN_METRES = unit("m", -0.001, 9, 1000);
 const HEIGHT = unit("m", -0.01, 40);
 const PERIOD = unit("s", -0.1, 60);
 const DIRECTION = unit("degrees", -1, 361);
-const MICROGRAMS = unit("µg/m³", -1, 100_000);
+const MICROGRAMS = capUnit(1600, unit("µg/m³", -1, 1e6));
 
 export interface FieldRule {
   name: FieldName;

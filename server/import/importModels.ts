@@ -89,7 +89,7 @@ export async function importModels(
 ): Promise<ImportSummary> {
   const files = modelFiles(paths);
   const checkUnchanged = watchForChanges(files);
-  const decoders = startDecoders();
+  const decoders = startDecoders(files);
   try {
     const advance = progress("Reading files", files.length);
     const scans = await Promise.all(files.map((path) => decoders.scan(path).finally(advance)));

@@ -56,7 +56,8 @@ function checkEnding(path: string, end: number): void {
   // Cut within a message's first few bytes, a file reads as if it had ended before the message.
   const rest = textAt(path, end).slice(0, 4);
   if (rest !== "" && "GRIB".startsWith(rest)) throw new Error("it is truncated");
-  if (end === 0) throw new Error("it is not a GRIB2 file");
+  if (end === 0)
+    throw new Error("it is not a GRIB2 file; if it is compressed, decompress it first");
 }
 
 function timeFault({ statistic, run, start, end }: Header, rule: FieldRule): string | null {

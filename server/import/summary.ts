@@ -1,3 +1,4 @@
+import { capitalised } from "@/text";
 import { toIso } from "@/time";
 import { groupBy } from "../models/groupBy";
 import { layoutOf, quantitiesOf, type Kind } from "../models/quantities";
@@ -60,7 +61,7 @@ function batchLines(batch: BatchSummary, stations: number): string[] {
   const noSea = withoutSea > 0 ? `, ${withoutSea} with no sea node` : "";
   const outside = stations - covered - withoutSea;
   return [
-    `${batch.model} ${batch.kind}, run ${toIso(batch.run)}`,
+    `${capitalised(batch.kind)}: ${batch.model}, run ${toIso(batch.run)}`,
     `  Hours     ${steps[0]} to ${steps.at(-1)}, in ${counted(steps.length, "step")}`,
     `  Found     ${batch.found.join(", ")}`,
     `  Missing   ${batch.missing.join(", ") || "nothing"}`,

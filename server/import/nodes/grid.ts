@@ -32,3 +32,10 @@ export function nearbyKm(from: Position, to: Position): number {
   const { east, north } = offsetKm(from, to);
   return Math.sqrt(east * east + north * north);
 }
+
+/** The inverse of `offsetKm`. `bearing` is in radians. */
+export function movePosition(from: Position, bearing: number, km: number): Position {
+  const lat = from.lat + (km * Math.cos(bearing)) / KM_PER_DEGREE;
+  const kmPerLonDegree = KM_PER_DEGREE * Math.cos(((from.lat + lat) / 2) * RADIANS);
+  return { lat, lon: from.lon + (km * Math.sin(bearing)) / kmPerLonDegree };
+}

@@ -1,8 +1,8 @@
 // Which nodes of a grid stand for a station.
-import { positionAlong, turnBetween, type Position } from "@/geometry";
+import { positionAlong, type Position } from "@/geometry";
 import { OFFSHORE_KM, type Station } from "@/station";
 import type { Point } from "../../models/quantities";
-import { nearbyKm, offsetKm, RADIANS, type Grid, type GridNode } from "./grid";
+import { movePosition, nearbyKm, offsetKm, RADIANS, type Grid, type GridNode } from "./grid";
 import { crossesShore } from "./shoreline";
 
 const LAND_REACH_KM = 30;
@@ -11,6 +11,8 @@ const SEA_REACH_KM = 50;
 const SHELTERED_WATER_REACH_KM = 30;
 /** Land this close to a station is its own beach or harbour wall. */
 const OWN_SHORE_KM = 2;
+/** Little swell reaches a station through a narrower opening, such as a distant strait. */
+const MIN_OPEN_SECTOR_DEG = 20;
 
 export type StationNodes = Partial<Record<Point, GridNode>>;
 export type NodeTest = (node: GridNode) => boolean;
@@ -35,23 +37,36 @@ function isBehind(station: Station, node: GridNode): boolean {
   return east * Math.sin(bearing) + north * Math.cos(bearing) < -OWN_SHORE_KM;
 }
 
-function pastOwnShore(station: Station, towards: Position): Position {
-  const fraction = Math.min(1, OWN_SHORE_KM / nearbyKm(station, towards));
-  return {
-    lat: station.lat + fraction * (towards.lat - station.lat),
-    lon: station.lon + fraction * turnBetween(station.lon, towards.lon),
+/**
+ * Whether a sector of MIN_OPEN_SECTOR_DEG, with its apex at `origin` and one edge ending at `node`,
+ * is free of shoreline. Shoreline within `ignoredKm` of the origin does not count.
+ */
+function hasOpenSector(origin: Position, node: GridNode, ignoredKm: number): boolean {
+  const { east, north } = offsetKm(origin, node);
+  const nodeKm = Math.hypot(east, north);
+  if (nodeKm <= ignoredKm) return true;
+
+  const isRayClear = (offsetDeg: number): boolean => {
+    const bearing = Math.atan2(east, north) + offsetDeg * RADIANS;
+    return !crossesShore(
+      movePosition(origin, bearing, ignoredKm),
+      movePosition(origin, bearing, nodeKm),
+    );
   };
+  const isSectorClear = (widthDeg: number): boolean =>
+    isRayClear(widthDeg / 2) && isRayClear(widthDeg);
+  return isRayClear(0) && [MIN_OPEN_SECTOR_DEG, -MIN_OPEN_SECTOR_DEG].some(isSectorClear);
 }
 
-/** In front of the station, with open water all the way from its offshore point or its own shore. */
-function onOwnSide(station: Station, offshore: Position | null): NodeTest {
-  return (node) =>
-    !isBehind(station, node) && !crossesShore(offshore ?? pastOwnShore(station, node), node);
+/** Accepts nodes seaward of the station and open to `offshore` or, if that is null, to the station. */
+function createSameSideTest(station: Station, offshore: Position | null): NodeTest {
+  if (!offshore) return (node) => hasOpenSector(station, node, OWN_SHORE_KM);
+  return (node) => !isBehind(station, node) && hasOpenSector(offshore, node, 0);
 }
 
 export function waveNodes(station: Station, grid: Grid, isSea: NodeTest): StationNodes {
   const sea = nearestFirst(grid.around(station, SEA_REACH_KM).filter(isSea), station, SEA_REACH_KM);
-  return { waves: sea.find(onOwnSide(station, offshorePoint(station))) };
+  return { waves: sea.find(createSameSideTest(station, offshorePoint(station))) };
 }
 
 export function weatherNodes(
@@ -61,7 +76,7 @@ export function weatherNodes(
   isIceFree: NodeTest,
 ): StationNodes {
   const offshore = offshorePoint(station);
-  const isOnOwnSide = onOwnSide(station, offshore);
+  const isOnOwnSide = createSameSideTest(station, offshore);
   const nearby = grid.around(station, SEA_REACH_KM);
   const land = nearby.filter((node) => !isSea(node));
   const inFront = nearby.filter((node) => isSea(node) && !isBehind(station, node));
