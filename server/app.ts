@@ -52,9 +52,9 @@ export async function createApp(parts: AppParts): Promise<FastifyInstance> {
   });
   await app.register(etag);
 
-  const sendCached = createReplyCache(REPLY_CACHE_BYTES);
-  addTidesRoute(app, sendCached);
-  addForecastRoute(app, sendCached, models, now);
+  const replyCache = createReplyCache(REPLY_CACHE_BYTES);
+  addTidesRoute(app, replyCache);
+  addForecastRoute(app, replyCache, models, now);
   addSuggestionsRoute(app, inbox, settings.rateLimitPerMinute);
   addHealthRoute(app, models, now);
   return app;

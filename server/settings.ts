@@ -1,9 +1,14 @@
 import { z } from "zod";
 
-const wholeNumber = (least: number, most: number): z.ZodCoercedNumber => {
-  const error = `must be a whole number from ${least} to ${most}.`;
-  return z.coerce.number({ error }).int().min(least).max(most);
-};
+function createIntegerSchema(min: number, max: number): z.ZodType<number, string> {
+  const error = `must be a whole number from ${min} to ${max}, in digits only.`;
+  // Number() alone would read "1.000", with a thousands separator, as 1.
+  return z
+    .string()
+    .regex(/^\d+$/, error)
+    .transform(Number)
+    .pipe(z.number({ error }).min(min).max(max));
+}
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: "must be IP addresses or CIDR ranges, separated by commas.",
@@ -11,9 +16,9 @@ const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
 
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
-  PORT: wholeNumber(0, 65_535).default(4780),
+  PORT: createIntegerSchema(0, 65_535).default(4780),
   // A phone that refreshes 50 favourites makes some 100 calls, and phones can share an address.
-  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(600),
+  RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1e9).default(600),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(/\s*,\s*/))

@@ -1,10 +1,11 @@
+import { databaseUrlFrom } from "../../server/database/database";
 import { failureReason } from "../../server/http/errors";
 import { serve } from "../../server/http/serve";
 import { readSettings } from "../../server/settings";
 import { createDevServer } from "./createDevServer";
 
 try {
-  const databaseUrl = process.env.DATABASE_URL?.trim();
+  const databaseUrl = process.env.DATABASE_URL && databaseUrlFrom(process.env);
   const { app } = await createDevServer({ databaseUrl });
   const address = await serve(app, readSettings(process.env));
   console.log(

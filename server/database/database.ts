@@ -17,6 +17,9 @@ export function openDatabase(url: string, queryTimeout: number = QUERY_TIMEOUT):
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT,
     query_timeout: queryTimeout,
+    // Only in pipeline mode does pg close a connection whose query timed out. Otherwise a dead
+    // connection returns to the pool, and every later query on it times out too.
+    pipeline: true,
     keepAlive: true,
   });
   // A lost connection rejects its query and leaves the pool. Unheard, its event would end the process.

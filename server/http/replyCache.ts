@@ -1,7 +1,7 @@
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { negotiate } from "@fastify/accept-negotiator";
-import type { FastifyReply } from "fastify";
+import type { FastifyReply, FastifyRequest } from "fastify";
 import { LRUCache } from "lru-cache";
 
 const ENCODINGS = ["br", "gzip", "identity"] as const;
@@ -11,12 +11,20 @@ type Encoding = (typeof ENCODINGS)[number];
 const ENTRY_OVERHEAD_BYTES = 400;
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
 
-/** Sends what `build` returns as JSON. Calls with the same key share one build. */
-export type SendCached = (
-  reply: FastifyReply,
-  key: string,
-  build: () => object | Promise<object>,
-) => Promise<FastifyReply>;
+export interface ReplyCache {
+  /** Whether `key` is cached in the encoding that the request would get. */
+  has(request: FastifyRequest, key: string): boolean;
+  /** Sends what `build` returns as JSON. Calls with the same key share one build. */
+  send(
+    reply: FastifyReply,
+    key: string,
+    build: () => object | Promise<object>,
+  ): Promise<FastifyReply>;
+}
+
+function chooseEncoding(request: FastifyRequest): Encoding {
+  return negotiate(request.headers["accept-encoding"] ?? "", [...ENCODINGS]) ?? "identity";
+}
 
 async function encode(json: string, encoding: Encoding): Promise<Buffer> {
   if (encoding === "br") return promisify(brotliCompress)(json, BROTLI_OPTIONS);
@@ -38,16 +46,18 @@ export function createReplyCache(maxBytes: number): SendCached {
     ignoreFetchAbort: true,
   });
 
-  return async (reply, key, build) => {
-    const accepted = reply.request.headers["accept-encoding"] ?? "";
-    const encoding = negotiate(accepted, [...ENCODINGS]) ?? "identity";
-    const body = await bodies.forceFetch(`${encoding} ${key}`, {
-      context: async () => exactCopy(await encode(JSON.stringify(await build()), encoding)),
-    });
-    if (encoding !== "identity") reply.header("content-encoding", encoding);
-    return reply
-      .type("application/json; charset=utf-8")
-      .headers({ "cache-control": "no-cache", vary: "accept-encoding" })
-      .send(body);
+  return {
+    has: (request, key) => bodies.has(`${chooseEncoding(request)} ${key}`),
+    async send(reply, key, build) {
+      const encoding = chooseEncoding(reply.request);
+      const body = await bodies.forceFetch(`${encoding} ${key}`, {
+        context: async () => exactCopy(await encode(JSON.stringify(await build()), encoding)),
+      });
+      if (encoding !== "identity") reply.header("content-encoding", encoding);
+      return reply
+        .type("application/json; charset=utf-8")
+        .headers({ "cache-control": "no-cache", vary: "accept-encoding" })
+        .send(body);
+    },
   };
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { daysBetween } from "@/dates";
 import { MAX_TIDE_DAYS } from "@/tidesSchema";
 import { dateParameter, parseInput, requireStation, type StationRoute } from "../http/input";
-import type { SendCached } from "../http/replyCache";
+import type { ReplyCache } from "../http/replyCache";
 import { stationTides } from "../tides/stationTides";
 
 const querySchema = z
@@ -17,11 +17,11 @@ const querySchema = z
     error: `Ask for at most ${MAX_TIDE_DAYS} days.`,
   });
 
-export function addTidesRoute(app: FastifyInstance, sendCached: SendCached): void {
+export function addTidesRoute(app: FastifyInstance, replyCache: ReplyCache): void {
   app.get<StationRoute>("/stations/:id/tides", async (request, reply) => {
     const station = requireStation(request.params.id);
     const { from, to } = parseInput(querySchema, request.query);
-    return sendCached(reply, `tides ${station.id} ${from} ${to}`, () =>
+    return replyCache.send(reply, `tides ${station.id} ${from} ${to}`, () =>
       stationTides(station, from, to),
     );
   });
