@@ -1,5 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import packageJson from "../../package.json";
+
+/** The Node arguments of `npm run server`. */
+export const PRODUCTION_SERVER_ARGS = packageJson.scripts.server.split(" ").slice(1);
 
 export interface ServerProcess {
   url: string;
@@ -9,14 +13,14 @@ export interface ServerProcess {
 }
 
 /**
- * Runs the script at `entryPath` on a free loopback port, and resolves once it prints its URL.
+ * Runs Node with `nodeArgs` and a free loopback port, and resolves once the server prints its URL.
  * Rejects with the exit code and stderr if the process exits first.
  */
 export function startServerProcess(
-  entryPath: string,
+  nodeArgs: readonly string[],
   environment: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ["--import", "tsx", entryPath], {
+  const child = spawn(process.execPath, nodeArgs, {
     env: { ...process.env, HOST: "127.0.0.1", PORT: "0", ...environment },
   });
   const exitCode = once(child, "close").then(([code]) => code);
@@ -33,7 +37,7 @@ export function startServerProcess(
       if (url && child.pid) resolve({ url, pid: child.pid, stop });
     });
     exitCode.then(
-      (code) => reject(new Error(`${entryPath} exited with code ${code}: ${stderr}`)),
+      (code) => reject(new Error(`${nodeArgs.at(-1)} exited with code ${code}: ${stderr}`)),
       reject,
     );
   });

@@ -3,12 +3,12 @@ import { after, before, describe, test } from "node:test";
 import { once } from "node:events";
 import { request } from "node:http";
 import { forecastReplySchema } from "@/forecastSchema";
-import { startServerProcess } from "../../dev/server/serverProcess";
+import { PRODUCTION_SERVER_ARGS, startServerProcess } from "../../dev/server/serverProcess";
 import { createThrowawayDatabase } from "../../dev/throwawayDatabase";
 import { FORECAST_PATH, SUGGESTION } from "./support/testApp";
 import { waitUntil } from "./support/waitUntil";
 
-const startServer = (environment) => startServerProcess("server/main.ts", environment);
+const startServer = (environment) => startServerProcess(PRODUCTION_SERVER_ARGS, environment);
 
 async function isAcceptingRequests(server) {
   const response = await fetch(`${server.url}/health`).catch(() => null);
