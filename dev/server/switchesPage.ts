@@ -1,3 +1,5 @@
+import type { Station } from "@/station";
+import { allStations } from "@/stations/catalogue";
 import { SWITCHES_OFF, SWITCHES_PATH, switchesSchema, type Switches } from "../switches";
 
 const STYLE = `
@@ -45,6 +47,11 @@ function row(title: string, hint: string, control: string): string {
   return `<label><span>${title}<small>${hint}</small></span>${control}</label>`;
 }
 
+/** Station ids are URL-safe, so they need no escaping. */
+function formatExamplePath(matches: (station: Station) => boolean): string {
+  return `<code>/station/${allStations().find(matches)?.id}/surf</code>`;
+}
+
 /** Every value has passed the switches' schema, so none can hold markup. */
 export function switchesPage(switches: Switches): string {
   const checkbox = (name: "offline" | "refuseSuggestions"): string =>
@@ -76,6 +83,9 @@ export function switchesPage(switches: Switches): string {
     ${row("Hold the clock at", "Such as 2027-03-28T08:00:00Z", clock)}
   </form>
   <footer><output></output><button>Reset all</button></footer>
+  <p>Two states depend on the station. In the app, open
+    ${formatExamplePath(({ gauge }) => gauge === null)} for no tide gauge, and
+    ${formatExamplePath(({ seawardBearing_deg }) => seawardBearing_deg === null)} for no shore bearing.</p>
 </main>
 <script type="module">${SCRIPT}</script>
 </html>`;
