@@ -1,15 +1,11 @@
 // What the operator's commands share.
-import { failureReason } from "./http/errors";
-import { databaseUrlFrom, openDatabase, type Database } from "./database/database";
-import { migrate } from "./database/migrate";
+import { databaseUrlFrom, type Database } from "./database/database";
+import { openMigratedDatabase } from "./database/migrate";
 
 /** Runs `work` on the migrated database of DATABASE_URL, with no time limit. */
 export async function withDatabase<T>(work: (db: Database) => Promise<T>): Promise<T> {
-  const db = openDatabase(databaseUrlFrom(process.env), 0);
+  const db = await openMigratedDatabase(databaseUrlFrom(process.env), 0);
   try {
-    await migrate(db).catch((failure) => {
-      throw new Error(`The database of DATABASE_URL cannot be used: ${failureReason(failure)}`);
-    });
     return await work(db);
   } finally {
     await db.destroy();

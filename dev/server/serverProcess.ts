@@ -3,7 +3,9 @@ import { once } from "node:events";
 import packageJson from "../../package.json";
 
 /** The Node arguments of `npm run server`. */
-export const PRODUCTION_SERVER_ARGS = packageJson.scripts.server.split(" ").slice(1);
+export const PRODUCTION_SERVER_ARGS = packageJson.scripts.server
+  .replace("exec node ", "")
+  .split(" ");
 
 export interface ServerProcess {
   url: string;

@@ -1,5 +1,5 @@
 import { readdirSync, statSync } from "node:fs";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 
 /** Hidden files, and the inventories and notes that sit beside model files. */
 const NOT_A_MODEL_FILE = /^\.|\.(idx|index|json|md|txt|log)$/i;
@@ -18,8 +18,10 @@ export function modelFiles(paths: readonly string[]): string[] {
   const files = paths.flatMap((path) => {
     const found = filesAt(path);
     if (found.length === 0) throw new Error(`${path}: the folder has no model files.`);
-    return found;
+    // A shell pattern such as run/* also names the inventories.
+    return found.filter((file) => !NOT_A_MODEL_FILE.test(basename(file)));
   });
+  if (files.length === 0) throw new Error(`${paths.join(", ")}: not a model file.`);
   return [...new Set(files)].sort();
 }
 

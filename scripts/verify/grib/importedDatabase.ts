@@ -3,8 +3,7 @@ import type { Station } from "@/station";
 import { dateAt, DAY } from "@/time";
 import { createThrowawayDatabase } from "../../../dev/throwawayDatabase";
 import { createApp } from "../../../server/app";
-import { openDatabase } from "../../../server/database/database";
-import { migrate } from "../../../server/database/migrate";
+import { openMigratedDatabase } from "../../../server/database/migrate";
 import { importModels } from "../../../server/import/importModels";
 import { openStores } from "../../../server/openStores";
 import { readSettings } from "../../../server/settings";
@@ -17,9 +16,8 @@ export async function runWithImportedFile<T>(
   callback: (databaseUrl: string) => Promise<T>,
 ): Promise<T> {
   const { url, drop } = await createThrowawayDatabase();
-  const db = openDatabase(url, 0);
+  const db = await openMigratedDatabase(url, 0);
   try {
-    await migrate(db);
     await importModels(db, [file.path], { stations, now: Date.now() });
     return await callback(url);
   } finally {

@@ -105,6 +105,11 @@ describe("a rejected import", REQUIRES_ECCODES, () => {
     await assertRejected(importPaths([directory]), directory, /no model files/);
   });
 
+  test("the only path is an inventory", async () => {
+    const path = writeMessages([Buffer.from("1:0:d=2024031000:TMP")], "gfs.f000.idx");
+    await assertRejected(importPaths([path]), path, /not a model file/);
+  });
+
   test("a file is replaced between scanning and decoding", async () => {
     const path = writeMessages([encodeValidMessage()], "replaced");
     const progress = (stage) => {

@@ -98,7 +98,7 @@ test("npm run import without ecCodes says what to install", async (t) => {
   t.after(close);
   const environment = { DATABASE_URL: url, ECCODES_LIBRARY: "./missing-library.so" };
 
-  const { exitCode, stderr } = await startImport(["package.json"], environment).result;
+  const { exitCode, stderr } = await startImport([import.meta.filename], environment).result;
 
   assert.equal(exitCode, 1);
   assert.match(stderr, /Install libeccodes0/);

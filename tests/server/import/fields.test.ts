@@ -45,7 +45,8 @@ const ALL_INSTANT_FIELDS = {
 };
 
 describe("field identification", REQUIRES_ECCODES, () => {
-  const { importMessages, readForecast, readSeries } = createImportFixture();
+  const { writeMessages, importPaths, importMessages, readForecast, readSeries } =
+    createImportFixture();
 
   test("NOAA's fields fill every HourlyPoint field", async () => {
     await importMessages([
@@ -122,6 +123,15 @@ describe("field identification", REQUIRES_ECCODES, () => {
     await importMessages(encodeFields({ HTSGW: 1, SWELL1: NaN, SWPER1: NaN, SWDIR1: NaN }));
 
     assert.deepEqual(await readSeries("swell_m"), [0]);
+  });
+
+  test("an inventory named beside its model file is ignored", async () => {
+    await importPaths([
+      writeMessages(encodeFields({ TCDC: 40 }), "gfs.f000"),
+      writeMessages([Buffer.from("1:0:d=2024031000:TCDC")], "gfs.f000.idx"),
+    ]);
+
+    assert.deepEqual(await readSeries("cloud_pct"), [40]);
   });
 
   test("a step given in minutes is converted to hours", async () => {

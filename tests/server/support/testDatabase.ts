@@ -1,13 +1,11 @@
 import { sql } from "kysely";
 import { createThrowawayDatabase } from "../../../dev/throwawayDatabase";
-import { openDatabase } from "../../../server/database/database";
-import { migrate } from "../../../server/database/migrate";
+import { openMigratedDatabase } from "../../../server/database/migrate";
 
 /** An empty, migrated database. `close` drops it. */
 export async function openTestDatabase() {
   const { url, drop } = await createThrowawayDatabase();
-  const db = openDatabase(url, 0);
-  await migrate(db);
+  const db = await openMigratedDatabase(url, 0);
   return { db, url, close: () => db.destroy().then(drop) };
 }
 
