@@ -44,6 +44,7 @@ function encodeRing(ring: Ring): number[][] {
 /** Writes SHORELINE_FILE and returns its polyline count. */
 export function buildShoreline(coastline: readonly Ring[]): number {
   const polylines = coastline.filter((ring) => !isIslet(ring)).flatMap(encodeRing);
-  writeFileSync(SHORELINE_FILE, JSON.stringify(polylines));
+  // One polyline a line: a single 4 MB line stalls line-based tools such as git grep.
+  writeFileSync(SHORELINE_FILE, JSON.stringify(polylines).replaceAll("],[", "],\n["));
   return polylines.length;
 }
