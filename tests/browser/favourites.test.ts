@@ -34,6 +34,7 @@ const getScrollOffset = (page) =>
   page.getByTestId("favourite-list").evaluate((list) => list.scrollTop);
 
 async function waitForTides(page) {
+  await getCard(page, 0).waitFor();
   await page.locator("[role=progressbar]").first().waitFor({ state: "detached" });
   await waitForIdle(page);
 }
@@ -134,13 +135,19 @@ for (const [modeName, options] of Object.entries(DISPLAY_MODES)) {
 
   test(`the list passes the audit in ${modeName}`, async () => {
     const page = await openFavourites([BREST, MONTAUK, { id: "from-a-newer-release" }], options);
-    await waitForText(page, "Strong");
+    await waitForTides(page);
     await assertPageAuditPasses(page);
   });
 
   test(`a card with no data passes the audit in ${modeName}`, async () => {
     const page = await openFavourites([BREST], { ...options, switches: { offline: true } });
     await waitForText(page, "No data yet. Connect to load this station.");
+    await assertPageAuditPasses(page);
+  });
+
+  test(`a card whose request failed passes the audit in ${modeName}`, async () => {
+    const page = await openFavourites([BREST], { ...options, switches: { failing: "tides" } });
+    await waitForText(page, "Could not load the tides.");
     await assertPageAuditPasses(page);
   });
 

@@ -1,3 +1,4 @@
+import { allStations } from "@/stations/catalogue";
 import { searchStations } from "@/stations/search";
 import { fireEvent, renderApp, screen } from "../support/renderApp";
 import { perform } from "../support/timing";
@@ -31,6 +32,20 @@ test("a screen reader hears the next high, the next low and the coefficient", as
 test("a card in another time zone uses the station's clock and names its offset", async () => {
   await renderFavourites([MONTAUK]);
   expect(getCard(MONTAUK)).toHaveAccessibleName(/UTC−5\. High 05:00/);
+});
+
+test("a card names a gauge that is over 10 km away", async () => {
+  const station = searchStations("france", 500).find(({ gauge }) => gauge?.distance_km > 10);
+  await renderFavourites([station]);
+  expect(getCard(station)).toHaveAccessibleName(`Tides at ${station.gauge.name},`, {
+    exact: false,
+  });
+});
+
+test("a card for a place with no gauge gives no times", async () => {
+  const station = allStations().find(({ gauge }) => gauge === null);
+  await renderFavourites([station]);
+  expect(getCard(station)).toHaveAccessibleName(/^[^:]*No tide gauge near here$/);
 });
 
 test("a card drops a tide that has passed when the app returns to the foreground", async () => {
