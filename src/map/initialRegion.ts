@@ -2,7 +2,7 @@ import type { MapRegion } from "@/mapSurface";
 import type { Station } from "@/station";
 import { findStation, stationAt, stationCount } from "@/stations/catalogue";
 
-const LOCAL_LON_SPAN = 1.5;
+const LOCAL_LON_SPAN = 0.3;
 const COUNTRY_LON_SPAN = 24;
 const NORTH_ATLANTIC: MapRegion = { lat: 40, lon: -10, lonSpan: 60 };
 /** Rows are sorted best-known first. Decoding all of them would delay the map. */
