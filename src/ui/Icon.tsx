@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import type { Tone } from "@/ui/theme";
 import { useTheme } from "@/ui/useTheme";
 
@@ -12,7 +12,7 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ name, tone = "quiet", size = 22 }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, tone = "quiet", size = 22 }: Props): ReactElement {
   const { colours } = useTheme();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colours[tone]} />;
-}
+});

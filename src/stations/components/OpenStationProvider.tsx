@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useNow } from "@/clock";
 import { monthOf } from "@/dates";
 import type { Station } from "@/station";
@@ -26,11 +26,15 @@ export function OpenStationProvider({
   const day = useMemo(() => calendarDay(date, zone), [date, zone]);
   const focusTime = date === today ? now : timeAt(date, 12, zone);
 
-  const open = useMemo((): OpenStation => {
-    const chooseDate = (next: string): void => {
-      setChosenDate(next === today ? null : next);
+  const chooseDate = useCallback(
+    (nextDate: string): void => {
+      setChosenDate(nextDate === today ? null : nextDate);
       chooseMonth(null);
-    };
+    },
+    [today, setChosenDate, chooseMonth],
+  );
+
+  const open = useMemo((): OpenStation => {
     return {
       station,
       today,
@@ -41,7 +45,7 @@ export function OpenStationProvider({
       chooseDate,
       chooseMonth,
     };
-  }, [station, today, day, focusTime, month, setChosenDate, chooseMonth]);
+  }, [station, today, day, focusTime, month, chooseDate, chooseMonth]);
 
   return <OpenStationContext value={open}>{children}</OpenStationContext>;
 }

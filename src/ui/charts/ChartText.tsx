@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Text } from "react-native-svg";
 import { FONTS, type Tone, type Weight } from "@/ui/theme";
 import { useTheme } from "@/ui/useTheme";
@@ -14,7 +14,7 @@ interface Props {
   children: string;
 }
 
-export function ChartText({
+export const ChartText = memo(function ChartText({
   anchor = "middle",
   tone = "quiet",
   weight = "regular",
@@ -31,4 +31,4 @@ export function ChartText({
       fontSize={size}
     />
   );
-}
+});

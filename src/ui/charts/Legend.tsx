@@ -16,13 +16,13 @@ export function Legend({
   icon?: IconName;
 }): ReactElement {
   return (
-    <Row gap={5}>
+    <Row gap={5} style={styles.shrink}>
       <Icon name={icon ?? "circle"} tone={tone} size={icon ? 15 : 12} />
-      <Text variant="caption" tone="quiet" style={styles.text}>
+      <Text variant="caption" tone="quiet" style={styles.shrink}>
         {text}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
