@@ -22,7 +22,7 @@ describe("offline with no cache, at Montauk on a day without an upper transit", 
   });
 
   test("a banner explains the missing tides", () => {
-    expect(screen.getByText("Connect to see the tide at each moment")).toBeVisible();
+    expect(screen.getByText("Connect to see the tides")).toBeVisible();
   });
 
   test("the month table rates every day", async () => {
