@@ -6,10 +6,10 @@ import type { Unit } from "@/units";
 
 /** Where each lane of the day chart lies, in points from its top. */
 export const LANES = {
-  sea: { top: 6, bottom: 92 },
-  period: { middle: 105 },
-  wind: { top: 117, bottom: 139 },
-  tide: { top: 149, bottom: 181, floor: 186 },
+  sea: { top: 20, bottom: 108 },
+  period: { middle: 122 },
+  wind: { top: 135, bottom: 157 },
+  tide: { labelBaseline: 177, top: 182, bottom: 218 },
 };
 
 const GRID_STEPS = [0.5, 1, 2, 3, 5, 10, 20, 50];
@@ -39,21 +39,27 @@ export function heightAxis(week: readonly SurfDay[], unit: Unit): HeightAxis {
   };
 }
 
-/** One line for each unbroken run of known heights. The day's first and last hours reach its edges. */
-export function heightLines(
+/** One polyline per run of non-null heights. The day's first and last hours extend to its edges. */
+export function buildHeightLines(
   day: SurfDay,
-  read: (hour: SurfHour) => number | null,
+  getHeight: (hour: SurfHour) => number | null,
   x: Scale,
   y: Scale,
 ): Point[][] {
-  const lines: Point[][] = [[]];
-  for (const hour of day.hours) {
-    const height = read(hour);
-    const times = [hour.time];
-    if (hour.time - HOUR < day.start) times.unshift(day.start);
-    if (hour.time + HOUR >= day.end) times.push(day.end);
-    if (height === null) lines.push([]);
-    else lines[lines.length - 1].push(...times.map((time) => ({ x: x(time), y: y(height) })));
-  }
-  return lines.filter((line) => line.length > 0);
+  const heights_m = day.hours.map(getHeight);
+  const hasHeight = (index: number): boolean => typeof heights_m[index] === "number";
+  const lines: Point[][] = [];
+  day.hours.forEach(({ time }, index) => {
+    const height_m = heights_m[index];
+    if (height_m === null) return;
+    const times = index === 0 ? [day.start, time] : [time];
+    // A single point would draw nothing, so an isolated hour also extends to its end.
+    const isIsolated = !hasHeight(index - 1) && !hasHeight(index + 1);
+    if (isIsolated || index === day.hours.length - 1) times.push(Math.min(time + HOUR, day.end));
+    if (!hasHeight(index - 1)) lines.push([]);
+    lines[lines.length - 1].push(
+      ...times.map((pointTime) => ({ x: x(pointTime), y: y(height_m) })),
+    );
+  });
+  return lines;
 }

@@ -1,55 +1,49 @@
-import { commonest } from "@/surf/commonest";
+import { findMode } from "@/surf/findMode";
+import { getHazard, type Hazard } from "@/surf/hazards";
 import { isFlat, type SurfHour } from "@/surf/surfHour";
 import { swellKind } from "@/surf/swells";
 import { HOUR, MINUTE, overlaps, type Span } from "@/time";
-import { beaufortForce } from "@/wind/beaufort";
 
-const SHORTEST_WINDOW = 30 * MINUTE;
-const GALE_FORCE = 8;
+const MIN_WINDOW_DURATION = 30 * MINUTE;
+const MISSING_DATA_REASONS = ["no swell forecast", "no wind forecast", "no bearing"] as const;
 
 /** Why an hour is not clean. */
-export type Spoiler =
-  | "no waves forecast"
-  | "no wind forecast"
-  | "gale"
-  | "strong offshore"
+export type RejectionReason =
+  | Hazard
+  | (typeof MISSING_DATA_REASONS)[number]
   | "flat"
   | "heading away"
   | "choppy"
   | "onshore"
-  | "cross-shore"
-  | "no bearing";
+  | "cross-shore";
 
 export interface CleanWindow extends Span {
   hours: SurfHour[];
 }
 
-export type Outlook = { window: CleanWindow } | { window: null; reason: Spoiler | "dark" };
+export type Outlook =
+  { window: CleanWindow; reason: null } | { window: null; reason: RejectionReason | "no daylight" };
 
-function danger({ wind }: SurfHour): Spoiler | null {
-  if (wind.effect === "strong offshore") return "strong offshore";
-  const strongest = Math.max(wind.kph ?? 0, wind.gust_kph ?? 0);
-  return beaufortForce(strongest) >= GALE_FORCE ? "gale" : null;
-}
-
-function seaSpoiler({ sea, lead, swell_m, trains }: SurfHour): Spoiler | null {
-  if (sea === null || swell_m === null) return "no waves forecast";
+function getSeaRejection({ sea, lead, swell_m, trains }: SurfHour): RejectionReason | null {
+  if (sea?.shows === "flat") return "flat";
+  if (sea === null || swell_m === null) return "no swell forecast";
   if (lead && !isFlat(lead.height_m)) {
     return sea.shows === "swell" && swellKind(lead.period_s) !== "chop" ? null : "choppy";
   }
-  const other = trains.find((train) => !isFlat(train.height_m));
-  if (!other) return "flat";
-  return other.role === "heading away" ? "heading away" : "choppy";
+  const dominantTrain = trains.find((train) => !isFlat(train.height_m)) ?? sea.train;
+  if (dominantTrain?.role === "heading away") return "heading away";
+  return sea.shows === "total" ? "choppy" : "flat";
 }
 
-function windSpoiler({ wind: { kph, effect } }: SurfHour): Spoiler | null {
-  if (effect === null) return kph === null ? "no wind forecast" : "no bearing";
-  if (effect === "onshore" || effect === "cross-onshore") return "onshore";
-  return effect === "cross-shore" ? effect : null;
+function getWindRejection({ wind }: SurfHour): RejectionReason | null {
+  if (wind.effect === "onshore" || wind.effect === "cross-onshore") return "onshore";
+  if (wind.effect === "cross-shore") return "cross-shore";
+  if (wind.effect !== null) return null;
+  return wind.kph === null || wind.from_deg === null ? "no wind forecast" : "no bearing";
 }
 
-function spoilerOf(hour: SurfHour): Spoiler | null {
-  return danger(hour) ?? seaSpoiler(hour) ?? windSpoiler(hour);
+function getRejectionReason(hour: SurfHour): RejectionReason | null {
+  return getHazard(hour.wind) ?? getSeaRejection(hour) ?? getWindRejection(hour);
 }
 
 /** Each hour's values stand until the next hour. */
@@ -59,35 +53,48 @@ export function hoursDuring(hours: readonly SurfHour[], spans: readonly Span[]):
   );
 }
 
-function cleanRuns(hours: readonly SurfHour[], light: Span): CleanWindow[] {
+/** The runs of consecutive clean hours, clipped to `span`. */
+function findCleanRuns(hours: readonly SurfHour[], span: Span): CleanWindow[] {
   const runs: CleanWindow[] = [];
-  for (const hour of hoursDuring(hours, [light]).filter((each) => !spoilerOf(each))) {
-    const start = Math.max(hour.time, light.start);
-    const end = Math.min(hour.time + HOUR, light.end);
-    const last = runs.at(-1);
-    if (last?.end === start) Object.assign(last, { end, hours: [...last.hours, hour] });
-    else runs.push({ start, end, hours: [hour] });
+  for (const hour of hoursDuring(hours, [span])) {
+    if (getRejectionReason(hour)) continue;
+    const start = Math.max(hour.time, span.start);
+    const end = Math.min(hour.time + HOUR, span.end);
+    const lastRun = runs.at(-1);
+    if (lastRun?.end === start) {
+      lastRun.end = end;
+      lastRun.hours.push(hour);
+    } else {
+      runs.push({ start, end, hours: [hour] });
+    }
   }
   return runs;
 }
 
-const lengthOf = (span: Span): number => span.end - span.start;
+const getDuration = (span: Span): number => span.end - span.start;
 
-/** The longest run of clean hours in the daylight still to come, or the main reason for none. */
-export function cleanestWindow(
+/** The longest clean run in the `daylight` after `now`, or the most frequent rejection reason. */
+export function findCleanestWindow(
   hours: readonly SurfHour[],
   daylight: readonly Span[],
   now: number,
 ): Outlook {
-  const lightLeft = daylight
+  const remainingDaylight = daylight
     .map(({ start, end }) => ({ start: Math.max(start, now), end }))
-    .filter((light) => lengthOf(light) > 0);
-  const window = lightLeft
-    .flatMap((light) => cleanRuns(hours, light))
-    .sort((a, b) => lengthOf(b) - lengthOf(a) || a.start - b.start)
-    .find((run) => lengthOf(run) >= SHORTEST_WINDOW);
-  if (window) return { window };
+    .filter((span) => getDuration(span) >= MIN_WINDOW_DURATION);
+  const window = remainingDaylight
+    .flatMap((span) => findCleanRuns(hours, span))
+    .sort((a, b) => getDuration(b) - getDuration(a) || a.start - b.start)
+    .find((run) => getDuration(run) >= MIN_WINDOW_DURATION);
+  if (window) return { window, reason: null };
 
-  const spoilers = hoursDuring(hours, lightLeft).flatMap((hour) => spoilerOf(hour) ?? []);
-  return { window: null, reason: commonest(spoilers) ?? "dark" };
+  const reasons = hoursDuring(hours, remainingDaylight)
+    .map(getRejectionReason)
+    .filter((reason) => reason !== null);
+  return { window: null, reason: findMode(reasons) ?? "no daylight" };
+}
+
+/** Whether `outlook` lacks a window because of missing data rather than poor conditions. */
+export function isInconclusive(outlook: Outlook): boolean {
+  return MISSING_DATA_REASONS.some((reason) => reason === outlook.reason);
 }

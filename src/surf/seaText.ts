@@ -23,19 +23,31 @@ export function powerText(train: WaveTrain): string {
 }
 
 /** "swell 1.5 m at 12 s from WNW". */
-export function seaPhrase(sea: Sea | null, format: Format): string {
+export function describeSea(sea: Sea | null, format: Format): string {
   if (sea === null) return "no wave forecast";
   if (sea.shows === "flat") return "flat";
   const size = `${sea.shows === "swell" ? "swell" : "total sea"} ${format.height.text(sea.height_m)}`;
   if (!sea.train) return size;
-  return `${size} at ${format.period.text(sea.train.period_s)} from ${compassPoint(sea.train.dir_deg)}`;
+  const { period_s, dir_deg, role } = sea.train;
+  const phrase = `${size} at ${format.period.text(period_s)} from ${compassPoint(dir_deg)}`;
+  return role === "heading away" ? `${phrase}, heading away` : phrase;
 }
 
-/** Where the swell is going or, under a headline of the total sea, how much of that is swell. */
-export function trendText({ sea, swell_m, trains, trend }: SurfHour, format: Format): string {
+/** "Groundswell from WNW". */
+export function describeOrigin(sea: Sea | null): string {
+  if (sea === null) return "No wave forecast";
+  if (sea.shows === "flat") return "Nothing to ride";
+  if (!sea.train) return "No period or direction";
+  const direction = compassPoint(sea.train.dir_deg);
+  if (sea.train.role === "heading away") return `From ${direction}, heading away`;
+  return `${trainName(sea.train)} from ${direction}`;
+}
+
+/** The lead swell's trend or, when the total sea is shown, the lead swell's height. */
+export function describeTrend({ sea, swell_m, trains, trend }: SurfHour, format: Format): string {
   if (swell_m === null) return "Swell not forecast";
   if (sea?.shows === "total") {
-    if (swell_m > 0) return `Over ${format.height.text(swell_m)} of swell`;
+    if (swell_m > 0) return `Includes ${format.height.text(swell_m)} of swell`;
     return trains.some(({ role }) => role === "heading away") ? "No swell heading in" : "No swell";
   }
   if (!trend) return "Forecast ends soon";

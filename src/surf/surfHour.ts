@@ -1,4 +1,5 @@
 import { hourAt, type Forecast, type Hour } from "@/forecast/hours";
+import type { WaveTrain } from "@/forecastSchema";
 import { roundTo } from "@/numbers";
 import { shoreWind, type ShoreWind } from "@/surf/shore";
 import {
@@ -47,16 +48,28 @@ function leadHeight(hour: Hour, seaward: number | null): number | null {
   return hour.swell_m === null ? null : (leadSwell(rankedTrains(hour, seaward))?.height_m ?? 0);
 }
 
-function seaOf(hour: Hour, trains: readonly Train[]): Sea | null {
+/** Wave heights add in quadrature. */
+function combineHeights(trains: readonly WaveTrain[]): number {
+  return Math.hypot(...trains.map((train) => train.height_m));
+}
+
+function selectSea(hour: Hour, trains: readonly Train[]): Sea | null {
   if (hour.waveSig_m === null && trains.length === 0) return null;
-  const total_m = hour.waveSig_m ?? Math.hypot(...trains.map((train) => train.height_m));
-  const lead = leadSwell(trains);
+  const total_m = hour.waveSig_m ?? combineHeights(trains);
   if (isFlat(total_m)) return { shows: "flat", height_m: total_m, train: null };
-  if (lead && lead.height_m >= (hour.windSea?.height_m ?? 0)) {
+
+  // A model without wind sea fields still includes the wind sea in its total.
+  const residual_m = Math.sqrt(Math.max(0, total_m ** 2 - combineHeights(trains) ** 2));
+  const windSea_m = hour.windSea?.height_m ?? residual_m;
+  const lead = leadSwell(trains);
+  if (lead && lead.height_m >= windSea_m) {
     return { shows: "swell", height_m: lead.height_m, train: lead };
   }
-  const tallest = [...trains].sort((a, b) => b.height_m - a.height_m).at(0) ?? null;
-  return { shows: "total", height_m: total_m, train: tallest };
+  const highestTrain = trains
+    .filter((train) => train.height_m >= windSea_m)
+    .sort((a, b) => b.height_m - a.height_m)
+    .at(0);
+  return { shows: "total", height_m: total_m, train: highestTrain ?? null };
 }
 
 export function surfHour(forecast: Forecast, time: number, seaward: number | null): SurfHour {
@@ -66,7 +79,7 @@ export function surfHour(forecast: Forecast, time: number, seaward: number | nul
   const swell_m = leadHeight(hour, seaward);
   return {
     time: hour.time,
-    sea: seaOf(hour, trains),
+    sea: selectSea(hour, trains),
     trains,
     lead: leadSwell(trains),
     swell_m,

@@ -1,15 +1,13 @@
 import { addDays, datesFromTo } from "@/dates";
 import type { Forecast } from "@/forecast/hours";
 import { FORECAST_DAYS } from "@/forecastSchema";
-import { mean } from "@/numbers";
 import { sunDay, type SunDay } from "@/sky/sun";
 import type { Station } from "@/station";
-import { hoursDuring, type CleanWindow, type Outlook } from "@/surf/cleanWindow";
-import { commonest } from "@/surf/commonest";
+import { hoursDuring } from "@/surf/cleanWindow";
+import { findMode } from "@/surf/findMode";
 import type { ShoreWind } from "@/surf/shore";
 import { surfHour, type Sea, type SurfHour } from "@/surf/surfHour";
 import { calendarDay, wholeHoursIn, type CalendarDay } from "@/time";
-import { wavePower } from "@/waves";
 
 export interface SurfDay extends CalendarDay {
   sun: SunDay;
@@ -38,30 +36,30 @@ export function hasWaves(day: SurfDay): boolean {
   return day.hours.some((hour) => hour.sea !== null);
 }
 
-export function biggestSea(hours: readonly SurfHour[]): Sea | null {
-  const seas = hours.flatMap((hour) => hour.sea ?? []);
-  return seas.sort((a, b) => b.height_m - a.height_m).at(0) ?? null;
+/** Leaves out a swell that is heading away, which can make up most of the total sea. */
+function getIncomingHeight({ sea, trains }: SurfHour): number {
+  if (sea?.train?.role !== "heading away") return sea?.height_m ?? 0;
+  const incomingTrains = trains.filter(({ role }) => role !== "heading away");
+  return Math.max(0, ...incomingTrains.map(({ height_m }) => height_m));
 }
 
-/** Of the winds with the commonest effect, the one of middling speed. Needs at least one hour. */
+/** The sea of the hour with the greatest incoming height, or null without a wave forecast. */
+export function findPeakSea(hours: readonly SurfHour[]): Sea | null {
+  const peakHour = hours
+    .filter(({ sea }) => sea !== null)
+    .sort((a, b) => getIncomingHeight(b) - getIncomingHeight(a))
+    .at(0);
+  return peakHour?.sea ?? null;
+}
+
+/** The median by speed of the winds with the most frequent effect. `hours` must not be empty. */
 export function prevailingWind(hours: readonly SurfHour[]): ShoreWind {
   const winds = hours.map((hour) => hour.wind).filter((wind) => wind.kph !== null);
-  const effect = commonest(winds.map((wind) => wind.effect));
+  const effect = findMode(winds.map((wind) => wind.effect));
   const alike = winds
     .filter((wind) => wind.effect === effect)
     .sort((a, b) => Number(a.kph) - Number(b.kph));
   return alike.at(Math.floor(alike.length / 2)) ?? hours[0].wind;
-}
-
-function swellEnergy({ start, end, hours }: CleanWindow): number {
-  return mean(hours.map(({ lead }) => (lead ? wavePower(lead) : 0))) * (end - start);
-}
-
-/** The place of the day whose clean window brings the most swell, or null if no day has one. */
-export function bestDay(outlooks: readonly Outlook[]): number | null {
-  const energies = outlooks.map(({ window }) => (window ? swellEnergy(window) : 0));
-  const most = Math.max(...energies);
-  return most > 0 ? energies.indexOf(most) : null;
 }
 
 export function isWindSeaOnly({ hours }: SurfDay): boolean {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { clamp } from "@/numbers";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { LANES } from "@/surf/chartLayout";
-import { chooseHour, useShownHour } from "@/surf/hooks/useShownHour";
+import { selectHour, useDisplayedHour } from "@/surf/hooks/useHourSelection";
 import type { SurfView } from "@/surf/hooks/useSurfView";
-import { seaPhrase } from "@/surf/seaText";
+import { describeSea } from "@/surf/seaText";
 import { windPhrase } from "@/surf/windText";
 import type { Scale } from "@/ui/charts/scale";
 import { timeScale } from "@/ui/charts/TimeAxis";
@@ -24,40 +24,41 @@ const DOT = 12;
 
 /** Lies over the chart, so that a drag moves this alone. To a screen reader it is a slider. */
 export function ChartCursor({ view, y }: { view: SurfView; y: Scale }): ReactElement {
-  const { day, tides, isToday, choice } = view;
+  const { day, tides, isToday, selection } = view;
   const styles = useSheet();
   const format = useFormat();
-  const { hour, isChosen } = useShownHour(view);
-  const at = day.hours.indexOf(hour);
-  const last = day.hours.length - 1;
+  const { hour, isSelected } = useDisplayedHour(view);
+  const hourIndex = day.hours.indexOf(hour);
+  const lastIndex = day.hours.length - 1;
 
-  const step = (action: string): void => {
-    const hours = STEPS[action];
-    if (hours) chooseHour(choice, day.hours[clamp(at + hours, 0, last)].time);
+  const stepHour = (action: string): void => {
+    const step = STEPS[action];
+    if (step) selectHour(selection, day.hours[clamp(hourIndex + step, 0, lastIndex)].time);
   };
   const keyboard = {
-    onKeyDown: (event: { nativeEvent: { key: string } }) => step(event.nativeEvent.key),
+    onKeyDown: (event: { nativeEvent: { key: string } }) => stepHour(event.nativeEvent.key),
   };
 
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` does not set the adjustable trait that VoiceOver needs.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label="Hour"
       aria-valuemin={0}
-      aria-valuemax={last}
-      aria-valuenow={at}
-      aria-valuetext={`${hourLabel(hour.time, day.zone, format.clock24)}: ${seaPhrase(hour.sea, format)}, ${windPhrase(hour.wind, format)}`}
+      aria-valuemax={lastIndex}
+      aria-valuenow={hourIndex}
+      aria-valuetext={`${hourLabel(hour.time, day.zone, format.clock24)}: ${describeSea(hour.sea, format)}, ${windPhrase(hour.wind, format)}`}
       accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+      onAccessibilityAction={({ nativeEvent }) => stepHour(nativeEvent.actionName)}
       {...keyboard}
       style={StyleSheet.absoluteFill}
     >
-      {(isChosen || !isToday) && (
+      {(isSelected || !isToday) && (
         <View style={[styles.cursor, { left: `${timeScale(day, 100)(hour.time)}%` }]}>
-          <View style={[styles.line, styles.overSea]} />
-          {tides && <View style={[styles.line, styles.overTide]} />}
+          <View style={[styles.line, styles.seaLine]} />
+          {tides && <View style={[styles.line, styles.tideLine]} />}
           {hour.sea && <View style={[styles.dot, { top: y(hour.sea.height_m) - DOT / 2 }]} />}
         </View>
       )}
@@ -68,8 +69,8 @@ export function ChartCursor({ view, y }: { view: SurfView; y: Scale }): ReactEle
 const useSheet = themedSheet(({ colours }) => ({
   cursor: { position: "absolute", top: 0, pointerEvents: "none" },
   line: { position: "absolute", left: -1, width: 2, backgroundColor: colours.text },
-  overSea: { height: LANES.sea.bottom },
-  overTide: { top: LANES.wind.bottom + 4, height: LANES.tide.floor - LANES.wind.bottom - 4 },
+  seaLine: { height: LANES.sea.bottom },
+  tideLine: { top: LANES.tide.top, height: LANES.tide.bottom - LANES.tide.top },
   dot: {
     position: "absolute",
     left: -DOT / 2,

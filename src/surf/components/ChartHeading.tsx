@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { relativeDay } from "@/dateText";
 import { useFormat } from "@/settings/hooks/useFormat";
-import { chooseHour, useShownHour } from "@/surf/hooks/useShownHour";
+import { selectHour, useDisplayedHour, useHasSelection } from "@/surf/hooks/useHourSelection";
 import type { SurfView } from "@/surf/hooks/useSurfView";
 import { capitalised } from "@/text";
 import { hourLabel } from "@/ui/hourly/lines";
@@ -11,45 +12,46 @@ import { Text } from "@/ui/Text";
 import { TOUCH_TARGET } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { useColumn } from "@/ui/useColumn";
-import { themedSheet } from "@/ui/useTheme";
 
-/** Names the day. With an hour chosen it reads that hour out, since the headline may be off screen. */
-export function ChartHeading({ view }: { view: SurfView }): ReactElement {
-  const { day, today, isToday, choice } = view;
-  const styles = useSheet();
+/** The day's name, or the selected hour's values, since the headline may be scrolled off screen. */
+function ChartTitle({ view }: { view: SurfView }): ReactElement {
+  const { day, today } = view;
   const format = useFormat();
   const { stacked } = useColumn();
-  const { hour, isChosen } = useShownHour(view);
-  const { sea } = hour;
-  const reading = [
-    format.height.text(sea?.height_m ?? null),
-    sea?.train && format.period.text(sea.train.period_s),
-  ];
-  const rest = isToday ? "now" : "midday";
+  const { hour, isSelected } = useDisplayedHour(view);
+  const values = [format.height.text(hour.sea?.height_m ?? null)];
+  if (hour.sea?.train && !stacked) values.push(format.period.text(hour.sea.train.period_s));
+
+  return (
+    <Text variant="heading" role="heading" aria-level={2}>
+      {isSelected
+        ? `${hourLabel(hour.time, day.zone, format.clock24)} · ${values.join(", ")}`
+        : capitalised(relativeDay(day.date, today))}
+    </Text>
+  );
+}
+
+export function ChartHeading({ view }: { view: SurfView }): ReactElement {
+  const { stacked } = useColumn();
+  const hasSelection = useHasSelection(view.selection);
+  const defaultTimeName = view.isToday ? "now" : "midday";
 
   return (
     <Row spread style={stacked && styles.stacked}>
-      <Text variant="heading" role="heading" aria-level={2}>
-        {isChosen
-          ? hourLabel(hour.time, day.zone, format.clock24)
-          : capitalised(relativeDay(day.date, today))}
-        <Text variant={stacked ? "caption" : "body"}>
-          {isChosen ? `  ${reading.filter(Boolean).join(", ")}` : " "}
-        </Text>
-      </Text>
-      {isChosen ? (
+      <ChartTitle view={view} />
+      {hasSelection ? (
         <Touchable
-          label={`Back to ${rest}`}
-          style={styles.aside}
-          onPress={() => chooseHour(choice, null)}
+          label={`Back to ${defaultTimeName}`}
+          style={styles.accessory}
+          onPress={() => selectHour(view.selection, null)}
         >
           <Icon name="restore" tone="action" size={18} />
           <Text weight="semibold" tone="action">
-            {capitalised(rest)}
+            {capitalised(defaultTimeName)}
           </Text>
         </Touchable>
       ) : (
-        <Row aria-hidden style={styles.aside}>
+        <Row aria-hidden style={styles.accessory}>
           <Icon name="gesture-swipe-horizontal" size={18} />
           <Text variant="caption" tone="quiet">
             Drag for any hour
@@ -60,7 +62,7 @@ export function ChartHeading({ view }: { view: SurfView }): ReactElement {
   );
 }
 
-const useSheet = themedSheet(() => ({
+const styles = StyleSheet.create({
   stacked: { flexDirection: "column", alignItems: "flex-start", paddingTop: 12 },
-  aside: { flexDirection: "row", alignItems: "center", columnGap: 4, minHeight: TOUCH_TARGET },
-}));
+  accessory: { flexDirection: "row", alignItems: "center", columnGap: 4, minHeight: TOUCH_TARGET },
+});

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { G, Svg } from "react-native-svg";
+import { Svg } from "react-native-svg";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { LANES, type HeightAxis } from "@/surf/chartLayout";
 import { HourReadings } from "@/surf/components/HourReadings";
 import { SeaLane } from "@/surf/components/SeaLane";
 import { TideLane } from "@/surf/components/TideLane";
 import type { SurfView } from "@/surf/hooks/useSurfView";
-import { seaPhrase } from "@/surf/seaText";
-import { biggestSea, prevailingWind } from "@/surf/surfWeek";
+import { describeSea } from "@/surf/seaText";
+import { findPeakSea, prevailingWind } from "@/surf/surfWeek";
 import { windPhrase } from "@/surf/windText";
 import { ChartFrame } from "@/ui/charts/ChartFrame";
 import { NightBands, TimeMarker, timeScale } from "@/ui/charts/TimeAxis";
@@ -17,9 +17,8 @@ const AXIS_HEIGHT = 18;
 export function DayChart({ view, axis }: { view: SurfView; axis: HeightAxis }): ReactElement {
   const { day, tides, isToday, now } = view;
   const format = useFormat();
-  const height = (tides ? LANES.tide.floor : LANES.wind.bottom) + AXIS_HEIGHT;
-  const tideTop = LANES.wind.bottom + 4;
-  const summary = `Chart of the day. At its biggest, ${seaPhrase(biggestSea(day.hours), format)}. Mostly ${windPhrase(prevailingWind(day.hours), format)}.`;
+  const height = (tides ? LANES.tide.bottom : LANES.wind.bottom) + AXIS_HEIGHT;
+  const summary = `Chart of the day. At its biggest, ${describeSea(findPeakSea(day.hours), format)}. Mostly ${windPhrase(prevailingWind(day.hours), format)}.`;
 
   return (
     <ChartFrame height={height} summary={summary}>
@@ -28,22 +27,12 @@ export function DayChart({ view, axis }: { view: SurfView; axis: HeightAxis }): 
         return (
           <Svg width={width} height={height}>
             <NightBands night={day.sun.night} x={x} height={LANES.sea.bottom} />
-            <SeaLane
-              day={day}
-              window={view.outlooks[view.week.indexOf(day)].window}
-              x={x}
-              axis={axis}
-            />
+            <SeaLane day={day} window={view.outlook.window} x={x} axis={axis} />
             {isToday && <TimeMarker x={x(now)} bottom={LANES.sea.bottom} />}
             <HourReadings day={day} x={x} axisY={height - 3} />
-            {tides && (
-              <>
-                <G transform={`translate(0 ${tideTop})`}>
-                  <NightBands night={day.sun.night} x={x} height={LANES.tide.floor - tideTop} />
-                </G>
-                <TideLane turns={tides.turns} day={day} x={x} />
-                {isToday && <TimeMarker x={x(now)} top={tideTop} bottom={LANES.tide.floor} />}
-              </>
+            {tides && <TideLane turns={tides.turns} day={day} x={x} />}
+            {tides && isToday && (
+              <TimeMarker x={x(now)} top={LANES.tide.top} bottom={LANES.tide.bottom} />
             )}
           </Svg>
         );

@@ -5,7 +5,8 @@ import { heightAxis } from "@/surf/chartLayout";
 import { ChartCursor } from "@/surf/components/ChartCursor";
 import { ChartHeading } from "@/surf/components/ChartHeading";
 import { DayChart } from "@/surf/components/DayChart";
-import { chooseHour } from "@/surf/hooks/useShownHour";
+import { LaneLabels } from "@/surf/components/LaneLabels";
+import { selectHour } from "@/surf/hooks/useHourSelection";
 import type { SurfView } from "@/surf/hooks/useSurfView";
 import { isAlmostTideless } from "@/tides/coefficient";
 import { atGauge } from "@/tides/tideText";
@@ -14,7 +15,7 @@ import { Card } from "@/ui/Card";
 import { Legend } from "@/ui/charts/Legend";
 import { Scrubber } from "@/ui/charts/Scrubber";
 import { rowAt } from "@/ui/hourly/lines";
-import { Row } from "@/ui/Row";
+import { Fill, Row } from "@/ui/Row";
 
 function noTideText({ station }: SurfView): string {
   if (!station.gauge) return "No tide gauge near here";
@@ -22,28 +23,32 @@ function noTideText({ station }: SurfView): string {
 }
 
 export function DayChartCard({ view }: { view: SurfView }): ReactElement {
-  const { week, day, tides, choice } = view;
+  const { week, day, tides, selection } = view;
   const format = useFormat();
   const axis = useMemo(() => heightAxis(week, format.height), [week, format]);
-  const chooseNearestHour = useCallback(
+  const selectNearestHour = useCallback(
     (fraction: number) => {
       const time = day.start + fraction * (day.end - day.start);
-      chooseHour(choice, rowAt(day.hours, time + HOUR / 2).time);
+      selectHour(selection, rowAt(day.hours, time + HOUR / 2).time);
     },
-    [day, choice],
+    [day, selection],
   );
 
   return (
     <Card style={styles.card}>
       <ChartHeading view={view} />
-      <Scrubber onScrub={chooseNearestHour}>
-        <DayChart view={view} axis={axis} />
-        <ChartCursor view={view} y={axis.y} />
-      </Scrubber>
+      <Row gap={0} style={styles.chart}>
+        <LaneLabels axis={axis} hasTide={tides !== null} />
+        <Fill>
+          <Scrubber onScrub={selectNearestHour}>
+            <DayChart view={view} axis={axis} />
+            <ChartCursor view={view} y={axis.y} />
+          </Scrubber>
+        </Fill>
+      </Row>
       <Row wrap gap={12} style={styles.legend}>
         <Legend tone="swell" text="Swell" />
         <Legend tone="quiet" icon="dots-horizontal" text="Total sea" />
-        <Legend tone="quiet" icon="weather-windy" text={`Wind, ${format.speed.symbol}`} />
         {tides ? (
           <Legend tone="tide" text={`Tide${atGauge(tides.gauge)}`} />
         ) : (
@@ -56,5 +61,6 @@ export function DayChartCard({ view }: { view: SurfView }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0, gap: 0 },
+  chart: { alignItems: "flex-start", marginLeft: -8, marginRight: -2 },
   legend: { marginTop: 8 },
 });

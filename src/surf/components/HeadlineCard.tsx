@@ -1,20 +1,17 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { compassPoint } from "@/geometry";
 import { clamp } from "@/numbers";
 import { useFormat } from "@/settings/hooks/useFormat";
+import { HeadlineRow } from "@/surf/components/HeadlineRow";
 import { SeaFigures } from "@/surf/components/SeaFigures";
 import { ShoreDial } from "@/surf/components/ShoreDial";
-import { useShownHour } from "@/surf/hooks/useShownHour";
+import { useDisplayedHour } from "@/surf/hooks/useHourSelection";
 import type { SurfView } from "@/surf/hooks/useSurfView";
-import { trainName, trainTone, trendText } from "@/surf/seaText";
+import { describeOrigin, describeTrend, trainTone } from "@/surf/seaText";
 import { windTone } from "@/surf/windText";
 import { capitalised } from "@/text";
-import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
-import { FlowArrow } from "@/ui/FlowArrow";
-import { Icon } from "@/ui/Icon";
-import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { GUTTER } from "@/ui/theme";
 import { useColumn } from "@/ui/useColumn";
@@ -25,79 +22,60 @@ const TREND_ICONS = {
   steady: "trending-neutral",
   dropping: "trending-down",
 } as const;
+/** Of the longest row beside the dial, at the default text size. */
+const TEXT_WIDTH = { narrow: 194, regular: 220 };
+const DIAL_SIZE = { min: 66, max: 104, stacked: 120 };
 
-interface FactProps {
-  mark: ReactNode;
-  text: string;
-  children?: ReactNode;
-}
-
-/** Its height does not depend on its words, or the chart below would jump during a drag. */
-function Fact({ mark, text, children }: FactProps): ReactElement {
+function HeadlineText({ view }: { view: SurfView }): ReactElement {
+  const format = useFormat();
   const { narrow, stacked } = useColumn();
-  const minHeight = (stacked ? 44 : 24) * useTheme().textScale;
+  const { hour, timeLabel } = useDisplayedHour(view);
+  const { sea, wind, trend } = hour;
+  const isTotal = sea?.shows === "total";
+  const subject = isTotal ? "Total open-water sea" : "Open-water swell";
+  const windDirection = wind.from_deg === null ? "" : ` ${compassPoint(wind.from_deg)}`;
+  const windPrefix = narrow && wind.effect ? "" : "Wind ";
+
   return (
-    <Row gap={6} style={{ minHeight }}>
-      <View style={styles.mark}>{mark}</View>
-      <Row wrap style={styles.words}>
-        <Text variant={narrow ? "caption" : "body"} style={styles.text}>
-          {text}
-        </Text>
-        {children}
-      </Row>
-    </Row>
+    <>
+      <Text variant={narrow ? "caption" : "body"} tone="quiet">
+        {`${subject}${stacked ? "\n" : " "}${timeLabel}`}
+      </Text>
+      <SeaFigures sea={sea} />
+      <HeadlineRow
+        icon="minus"
+        from={sea?.train?.dir_deg}
+        tone={sea?.train ? trainTone(sea.train) : "quiet"}
+        text={describeOrigin(sea)}
+      />
+      <HeadlineRow
+        icon={trend && !isTotal ? TREND_ICONS[trend.change] : "wave"}
+        text={describeTrend(hour, format)}
+      />
+      <HeadlineRow
+        icon="weather-windy"
+        from={wind.from_deg}
+        tone={windTone(wind)}
+        text={`${windPrefix}${format.speed.text(wind.kph)}${windDirection}`}
+        badge={wind.effect && capitalised(wind.effect)}
+      />
+    </>
   );
 }
 
 export function HeadlineCard({ view }: { view: SurfView }): ReactElement {
-  const format = useFormat();
   const { textScale } = useTheme();
   const { width, narrow, stacked } = useColumn();
-  const { hour, when } = useShownHour(view);
-  const { sea, wind, trend } = hour;
-  const train = sea?.train;
-  const isTotal = sea?.shows === "total";
-  const windFrom = wind.from_deg === null ? "" : ` ${compassPoint(wind.from_deg)}`;
-  const dialRoom = width - 4 * GUTTER - (narrow ? 184 : 212) * textScale;
+  const textWidth = (narrow ? TEXT_WIDTH.narrow : TEXT_WIDTH.regular) * textScale;
+  const dialSize = clamp(width - 4 * GUTTER - textWidth, DIAL_SIZE.min, DIAL_SIZE.max);
 
   return (
     <Card testID="surf-headline" style={styles.card}>
-      <Text variant={narrow ? "caption" : "body"} tone="quiet">
-        {`${isTotal ? "Total open-water sea" : "Open-water swell"}${stacked ? "\n" : " "}${when}`}
-      </Text>
-      <SeaFigures sea={sea} />
-      <Fact
-        mark={
-          train ? (
-            <FlowArrow from={train.dir_deg} tone={trainTone(train)} size={18} />
-          ) : (
-            <Icon name="minus" size={18} />
-          )
-        }
-        text={
-          train
-            ? `${trainName(train)} from ${compassPoint(train.dir_deg)}`
-            : sea?.shows === "flat"
-              ? "Nothing to ride"
-              : "No period or direction"
-        }
-      />
-      <Fact
-        mark={<Icon name={trend && !isTotal ? TREND_ICONS[trend.change] : "wave"} size={18} />}
-        text={trendText(hour, format)}
-      />
-      <Fact
-        mark={<FlowArrow from={wind.from_deg} tone={windTone(wind)} size={18} />}
-        text={`${narrow ? "" : "Wind "}${format.speed.text(wind.kph)}${windFrom}`}
-      >
-        {wind.effect && <Badge text={capitalised(wind.effect)} tone={windTone(wind)} />}
-      </Fact>
+      <View accessible>
+        <HeadlineText view={view} />
+      </View>
       <View style={stacked ? styles.dialBelow : styles.dialBeside}>
-        <ShoreDial
-          hour={hour}
-          seaward={view.station.seawardBearing_deg}
-          size={stacked ? 120 : clamp(dialRoom, 72, 108)}
-        />
+        <ShoreDial view={view} size={stacked ? DIAL_SIZE.stacked : dialSize} />
       </View>
     </Card>
   );
@@ -105,9 +83,6 @@ export function HeadlineCard({ view }: { view: SurfView }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 12 },
-  mark: { width: 18 },
-  words: { flex: 1 },
-  text: { flexShrink: 1 },
-  dialBeside: { position: "absolute", top: 14, bottom: 36, right: 14, justifyContent: "center" },
+  dialBeside: { position: "absolute", top: 12, bottom: 44, right: 14, justifyContent: "center" },
   dialBelow: { alignItems: "center", marginTop: 8 },
 });

@@ -15,8 +15,10 @@ import { tint } from "@/ui/theme";
 import { useTheme } from "@/ui/useTheme";
 
 const FEWER_HOURS = [4, 8, 12, 16, 20];
-const READING_WIDTH = 38;
-const ARROW = "M0 -6L4.5 5.5L0 3L-4.5 5.5Z";
+const READING_WIDTH = 34;
+const ARROW = "M0 -5.5L4 5L0 2.8L-4 5Z";
+const ARROW_X = -9;
+const VALUE_X = 6.5;
 
 function Arrow({ x, y, from, fill }: Point & { from: number; fill: string }): ReactElement {
   return (
@@ -46,10 +48,15 @@ export function HourReadings({ day, x, axisY }: Props): ReactElement[] {
     return (
       <G key={clockHour} transform={`translate(${x(time)} 0)`}>
         {train && (
-          <Arrow x={-12} y={period.middle} from={train.dir_deg} fill={colours[trainTone(train)]} />
+          <Arrow
+            x={ARROW_X}
+            y={period.middle}
+            from={train.dir_deg}
+            fill={colours[trainTone(train)]}
+          />
         )}
-        <ChartText x={train ? 7 : 0} y={period.middle + 4} tone="text" weight="semibold">
-          {format.period.text(train?.period_s ?? null).replace(" ", "")}
+        <ChartText x={train ? VALUE_X : 0} y={period.middle + 4} tone="text" weight="semibold">
+          {format.period.number(train?.period_s ?? null)}
         </ChartText>
         <Rect
           x={-READING_WIDTH / 2}
@@ -60,9 +67,14 @@ export function HourReadings({ day, x, axisY }: Props): ReactElement[] {
           fill={tint(colours[tone])}
         />
         {wind.from_deg !== null && (
-          <Arrow x={-10} y={windY} from={wind.from_deg} fill={colours[tone]} />
+          <Arrow x={ARROW_X} y={windY} from={wind.from_deg} fill={colours[tone]} />
         )}
-        <ChartText x={wind.from_deg === null ? 0 : 7} y={windY + 4} tone={tone} weight="semibold">
+        <ChartText
+          x={wind.from_deg === null ? 0 : VALUE_X}
+          y={windY + 4}
+          tone={tone}
+          weight="semibold"
+        >
           {format.speed.number(wind.kph)}
         </ChartText>
         <ChartText x={0} y={axisY}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useFormat } from "@/settings/hooks/useFormat";
 import type { Sea } from "@/surf/surfHour";
@@ -6,26 +6,32 @@ import { DASH } from "@/text";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 
-function Figure({ large, small }: { large: string; small: string }): ReactElement {
+const Figure = memo(function Figure({
+  value,
+  suffix,
+}: {
+  value: string;
+  suffix: string;
+}): ReactElement {
   return (
     <Text variant="hero">
-      {large}
+      {value}
       <Text variant="title" weight="regular" tone="quiet">
-        {` ${small}`}
+        {` ${suffix}`}
       </Text>
     </Text>
   );
-}
+});
 
 /** The answer in large type: the height and period, or "Flat". */
 export function SeaFigures({ sea }: { sea: Sea | null }): ReactElement {
   const { height, period } = useFormat();
-  if (sea === null) return <Figure large={DASH} small={height.symbol} />;
-  if (sea.shows === "flat") return <Figure large="Flat" small={height.text(sea.height_m)} />;
+  if (sea === null) return <Figure value={DASH} suffix={height.symbol} />;
+  if (sea.shows === "flat") return <Figure value="Flat" suffix={height.text(sea.height_m)} />;
   return (
     <Row gap={14} style={styles.figures}>
-      <Figure large={height.number(sea.height_m)} small={height.symbol} />
-      {sea.train && <Figure large={period.number(sea.train.period_s)} small={period.symbol} />}
+      <Figure value={height.number(sea.height_m)} suffix={height.symbol} />
+      {sea.train && <Figure value={period.number(sea.train.period_s)} suffix={period.symbol} />}
     </Row>
   );
 }

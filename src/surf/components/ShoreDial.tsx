@@ -1,73 +1,89 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Circle, G, Path, Svg } from "react-native-svg";
-import { compassPoint } from "@/geometry";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { compassPoint, turnBetween } from "@/geometry";
+import { Crests, Land, SwellArrow, WindArrow } from "@/surf/components/DialLayers";
+import { useDisplayedHour } from "@/surf/hooks/useHourSelection";
+import type { SurfView } from "@/surf/hooks/useSurfView";
 import { trainTone } from "@/surf/seaText";
-import type { SurfHour } from "@/surf/surfHour";
 import { windTone } from "@/surf/windText";
-import { ChartText } from "@/ui/charts/ChartText";
+import { Text } from "@/ui/Text";
+import { tint } from "@/ui/theme";
 import { useTheme } from "@/ui/useTheme";
 
-// Each shape is drawn for north, round the origin, and then turned to its bearing.
-const LAND = "M-50 0A50 50 0 0 0 50 0Z";
-const SHORELINE = "M-50 0H50";
-const TICKS = "M50 0h-5M-50 0h5M0 50v-5";
-const CRESTS = "M-15 -39Q0 -35 15 -39M-19 -31Q0 -26 19 -31";
-const SWELL_ARROW = "M-3.5 -45h7v24h7.5L0 -4L-11 -21h7.5Z";
-const WIND_SHAFT = "M0 -44V-20";
-const WIND_HEAD = "M-6 -21h12L0 -9Z";
+const OVERLAP_ANGLE_DEG = 40;
+const MAX_WIND_OFFSET = 0.19;
+
+/** The sideways shift, as a fraction of the dial, that keeps the wind arrow off the swell arrow. */
+function getWindOffset(wind_deg: number, swell_deg: number): number {
+  const turn = turnBetween(swell_deg, wind_deg);
+  const overlap = Math.max(0, 1 - (turn / OVERLAP_ANGLE_DEG) ** 2);
+  return (turn < 0 ? -MAX_WIND_OFFSET : MAX_WIND_OFFSET) * overlap;
+}
+
+interface RotationProps {
+  bearing: number;
+  offset?: number;
+  testID?: string;
+  children: ReactNode;
+}
+
+function Rotation({ bearing, offset = 0, ...rest }: RotationProps): ReactElement {
+  const transform = [{ rotate: `${bearing}deg` }, { translateX: offset }];
+  return <View {...rest} style={[StyleSheet.absoluteFill, { transform }]} />;
+}
 
 interface Props {
-  hour: SurfHour;
-  seaward: number | null;
+  view: SurfView;
   size: number;
 }
 
 /** The shore from above with north at the top: a solid arrow for the swell, dashed for the wind. */
-export function ShoreDial({ hour: { sea, wind }, seaward, size }: Props): ReactElement {
+export function ShoreDial({ view, size }: Props): ReactElement {
   const { colours } = useTheme();
+  const { sea, wind } = useDisplayedHour(view).hour;
+  const seaward = view.station.seawardBearing_deg;
   const train = sea?.train;
-  const windColour = colours[windTone(wind)];
+  const backgroundColor = tint(seaward === null ? colours.quiet : colours.swell);
   const summary =
     seaward === null
       ? "The angle of this shore is unknown"
       : `This shore faces ${compassPoint(seaward)}`;
 
   return (
-    <View accessible role="img" aria-label={summary}>
-      <Svg width={size} height={size} viewBox="-50 -50 100 100">
-        <Circle r={50} fill={seaward === null ? colours.quiet : colours.swell} opacity={0.13} />
-        {seaward !== null && (
-          <G transform={`rotate(${seaward})`}>
-            <Path d={LAND} fill={colours.land} />
-            <Path d={SHORELINE} stroke={colours.card} strokeWidth={2} />
-          </G>
-        )}
-        <Path d={TICKS} stroke={colours.quiet} opacity={0.6} />
-        <ChartText x={0} y={-50 + 1300 / size} size={1200 / size} weight="semibold">
-          N
-        </ChartText>
-        {train && (
-          <G transform={`rotate(${train.dir_deg})`}>
-            <Path
-              d={CRESTS}
-              fill="none"
-              stroke={colours[trainTone(train)]}
-              strokeWidth={1.5}
-              strokeLinecap="round"
-              opacity={0.45}
-            />
-            <Path d={SWELL_ARROW} fill={colours[trainTone(train)]} />
-          </G>
-        )}
-        {wind.from_deg !== null && (
-          <G transform={`rotate(${wind.from_deg})`}>
-            <Path d={WIND_SHAFT} stroke={colours.card} strokeWidth={4.5} strokeLinecap="round" />
-            <Path d={WIND_HEAD} fill={windColour} stroke={colours.card} strokeLinejoin="round" />
-            <Path d={WIND_SHAFT} stroke={windColour} strokeWidth={2.5} strokeDasharray="4.5 2" />
-          </G>
-        )}
-      </Svg>
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      style={[styles.dial, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}
+    >
+      {train && (
+        <Rotation bearing={train.dir_deg}>
+          <Crests tone={trainTone(train)} />
+        </Rotation>
+      )}
+      {seaward !== null && (
+        <Rotation testID="dial-land" bearing={seaward}>
+          <Land />
+        </Rotation>
+      )}
+      <Text variant="axis" weight="semibold" tone="quiet">
+        N
+      </Text>
+      {train && (
+        <Rotation testID="dial-swell" bearing={train.dir_deg}>
+          <SwellArrow tone={trainTone(train)} />
+        </Rotation>
+      )}
+      {wind.from_deg !== null && (
+        <Rotation
+          bearing={wind.from_deg}
+          offset={train ? size * getWindOffset(wind.from_deg, train.dir_deg) : 0}
+        >
+          <WindArrow tone={windTone(wind)} />
+        </Rotation>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ dial: { alignItems: "center", overflow: "hidden" } });

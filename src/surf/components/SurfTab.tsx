@@ -18,6 +18,7 @@ import { WeekCard } from "@/surf/components/WeekCard";
 import { WindowCard } from "@/surf/components/WindowCard";
 import { useSurfView, type SurfView } from "@/surf/hooks/useSurfView";
 import { hasWaves } from "@/surf/surfWeek";
+import { MissingTidesBanner } from "@/tides/components/MissingTidesBanner";
 import { HOURLY_TITLE } from "@/ui/hourly/HourlyHead";
 import { SectionedScroll } from "@/ui/sections/SectionedScroll";
 import type { Section } from "@/ui/sections/sectionIndex";
@@ -57,18 +58,19 @@ export function SurfTab(): ReactElement {
   const tides = useTides(open.station, open.today, addDays(open.today, FORECAST_DAYS));
   const view = useSurfView(open, forecast.data, tides.data);
 
+  const refresh = async (): Promise<void> => {
+    await Promise.all([forecast.refresh(), tides.refresh()]);
+  };
+  // One outage fails both requests, so Retry repeats both.
+  const loaded = { ...forecast, refresh };
+
   const top = (
     <>
-      <LoadBanner loaded={forecast} />
+      <LoadBanner loaded={loaded} />
       {view && <SourceBanner sources={[view.sources.waves, view.sources.weather]} />}
-      <NotLoaded loaded={forecast} subject="the surf forecast" outline={OUTLINE} />
+      {view && forecast.state !== "error" && <MissingTidesBanner tides={tides} />}
+      <NotLoaded loaded={loaded} subject="the surf forecast" outline={OUTLINE} />
     </>
   );
-  return (
-    <SectionedScroll
-      top={top}
-      sections={view ? sectionsOf(view) : []}
-      onRefresh={() => Promise.all([forecast.refresh(), tides.refresh()])}
-    />
-  );
+  return <SectionedScroll top={top} sections={view ? sectionsOf(view) : []} onRefresh={refresh} />;
 }

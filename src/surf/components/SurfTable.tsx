@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from "react";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { HourDetail } from "@/surf/components/HourDetail";
-import { useShownHour } from "@/surf/hooks/useShownHour";
+import { useDisplayedHour } from "@/surf/hooks/useHourSelection";
 import type { SurfView } from "@/surf/hooks/useSurfView";
 import { surfColumns, surfMarkers } from "@/surf/surfColumns";
 import type { SurfHour } from "@/surf/surfHour";
@@ -28,7 +28,7 @@ export function SurfTableHead({ view: { day } }: { view: SurfView }): ReactEleme
 export function SurfTable({ view }: { view: SurfView }): ReactElement {
   const { day, tides, isToday, now } = view;
   const format = useFormat();
-  const { hour, isChosen } = useShownHour(view);
+  const { hour, isSelected } = useDisplayedHour(view, "debouncedTime");
   const markers = useMemo(() => surfMarkers(day, tides, format), [day, tides, format]);
   return (
     <HourlyTable
@@ -36,7 +36,7 @@ export function SurfTable({ view }: { view: SurfView }): ReactElement {
       rows={day.hours}
       night={day.sun.night}
       now={isToday ? now : null}
-      chosen={isChosen ? hour.time : null}
+      chosen={isSelected ? hour.time : null}
       markers={markers}
       renderDetail={renderDetail}
     />

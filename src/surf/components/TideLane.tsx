@@ -1,43 +1,53 @@
 import type { ReactElement } from "react";
-import { clamp } from "@/numbers";
+import { G } from "react-native-svg";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { LANES } from "@/surf/chartLayout";
+import type { SurfDay } from "@/surf/surfWeek";
 import { heightScale, TideLine } from "@/tides/components/TideLine";
 import { tideCurve, turnsIn } from "@/tides/curve";
+import { spreadLabels } from "@/tides/spreadLabels";
 import type { TideTurn } from "@/tidesSchema";
-import type { CalendarDay } from "@/time";
 import { ChartText } from "@/ui/charts/ChartText";
 import type { Scale } from "@/ui/charts/scale";
+import { NightBands } from "@/ui/charts/TimeAxis";
 
 interface Props {
   turns: readonly TideTurn[];
-  day: CalendarDay;
+  day: SurfDay;
   x: Scale;
 }
 
 export function TideLane({ turns, day, x }: Props): ReactElement {
   const format = useFormat();
-  const { top, bottom, floor } = LANES.tide;
+  const { top, bottom, labelBaseline } = LANES.tide;
+  const laneHeight = bottom - top;
   const curve = tideCurve(turns, day);
-  const y = heightScale(curve, top, bottom);
-  const room = format.clock24 ? 36 : 52;
-  const labels = turnsIn(turns, day)
-    .map(({ time, height_m }) => ({
-      text: format.time(time, day.zone),
-      x: clamp(x(time), room / 2, x(day.end) - room / 2),
-      y: y(height_m) + (y(height_m) < (top + bottom) / 2 ? 20 : -11),
-    }))
-    // The table has the time of a turn that is too close to the last.
-    .filter((label, at, all) => at === 0 || label.x - all[at - 1].x >= room);
+  const labelWidth = format.clock24 ? 38 : 54;
+  const dayTurns = turnsIn(turns, day);
+  // A day with more turns than fit has no labels. The table lists every turn.
+  const labelledTurns = dayTurns.length * labelWidth <= x(day.end) ? dayTurns : [];
+  const labelXs = spreadLabels(
+    labelledTurns.map(({ time }) => x(time)),
+    labelWidth,
+    x(day.end),
+  );
 
   return (
     <>
-      <TideLine curve={curve} x={x} y={y} floor={floor} />
-      {labels.map(({ text, ...place }, at) => (
-        <ChartText key={at} {...place} tone="text">
-          {text}
+      {labelledTurns.map(({ time }, index) => (
+        <ChartText key={index} x={labelXs[index]} y={labelBaseline} tone="tide">
+          {format.time(time, day.zone)}
         </ChartText>
       ))}
+      <G transform={`translate(0 ${top})`}>
+        <NightBands night={day.sun.night} x={x} height={laneHeight} />
+        <TideLine
+          curve={curve}
+          x={x}
+          y={heightScale(curve, 3, laneHeight - 4)}
+          floor={laneHeight}
+        />
+      </G>
     </>
   );
 }

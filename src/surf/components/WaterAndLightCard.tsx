@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useFormat } from "@/settings/hooks/useFormat";
 import type { SurfView } from "@/surf/hooks/useSurfView";
+import { DASH } from "@/text";
 import { Card } from "@/ui/Card";
 import { rowAt } from "@/ui/hourly/lines";
 import { Icon, type IconName } from "@/ui/Icon";
@@ -37,10 +38,12 @@ export function WaterAndLightCard({ view }: { view: SurfView }): ReactElement {
   const { firstLight, lastLight, daylight } = day.sun;
   const { temperature, time } = useFormat();
   const { water_c, air_c } = rowAt(day.hours, focusTime);
-  const when = isToday ? "now" : "at midday";
-  const noTwilight = daylight.length > 0 ? "No night" : "None";
-  const light = (moment: number | null): string =>
-    moment === null ? noTwilight : time(moment, day.zone);
+  const timeSuffix = isToday ? " now" : ", midday";
+  const isLightAllNight = firstLight === null && lastLight === null && daylight.length > 0;
+  const formatTwilight = (eventTime: number | null): string => {
+    if (eventTime !== null) return time(eventTime, day.zone);
+    return isLightAllNight ? "No night" : DASH;
+  };
 
   return (
     <Card title="Water and light">
@@ -48,26 +51,26 @@ export function WaterAndLightCard({ view }: { view: SurfView }): ReactElement {
         <Reading
           icon="coolant-temperature"
           tone="swell"
-          label={`Water ${when}`}
+          label={`Water${timeSuffix}`}
           value={temperature.text(water_c)}
         />
         <Reading
           icon="thermometer"
           tone="swell"
-          label={`Air ${when}`}
+          label={`Air${timeSuffix}`}
           value={temperature.text(air_c)}
         />
         <Reading
           icon="weather-sunset-up"
           tone="caution"
           label="First light"
-          value={light(firstLight)}
+          value={formatTwilight(firstLight)}
         />
         <Reading
           icon="weather-sunset-down"
           tone="caution"
           label="Last light"
-          value={light(lastLight)}
+          value={formatTwilight(lastLight)}
         />
       </Row>
     </Card>

@@ -1,72 +1,47 @@
-import type { ReactElement } from "react";
+import { useEffect, useMemo, useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { relativeDay } from "@/dateText";
-import { useFormat } from "@/settings/hooks/useFormat";
 import { WeekDay } from "@/surf/components/WeekDay";
+import { WeekHeading } from "@/surf/components/WeekHeading";
 import type { SurfView } from "@/surf/hooks/useSurfView";
-import { bestDay, biggestSea } from "@/surf/surfWeek";
+import { summariseWeek } from "@/surf/weekSummary";
 import { Card } from "@/ui/Card";
-import { Legend } from "@/ui/charts/Legend";
-import { Icon } from "@/ui/Icon";
-import { Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
-import { GUTTER } from "@/ui/theme";
-
-// A week of ripples should look small.
-const LEAST_SCALE_M = 1.5;
+import { GUTTER, TOUCH_TARGET } from "@/ui/theme";
+import { useColumn } from "@/ui/useColumn";
+import { useTheme } from "@/ui/useTheme";
 
 export function WeekCard({ view }: { view: SurfView }): ReactElement {
   const { week, outlooks, today, chooseDate } = view;
-  const format = useFormat();
-  const seas = week.map((day) => biggestSea(day.daytime));
-  const scale_m = Math.max(LEAST_SCALE_M, ...seas.map((sea) => sea?.height_m ?? 0));
-  const best = bestDay(outlooks);
-  const shows = (what: string): boolean => seas.some((sea) => sea?.shows === what);
+  const summaries = useMemo(() => summariseWeek(week, outlooks), [week, outlooks]);
+  const selectedIndex = week.indexOf(view.day);
+  const dayWidth = TOUCH_TARGET * useTheme().textScale;
+  const cardWidth = useColumn().width - 2 * GUTTER;
+
+  // The strip overflows on a narrow screen, and the date picker can select an off-screen day.
+  const scrollView = useRef<ScrollView>(null);
+  const centredOffset = Math.max(0, (selectedIndex + 0.5) * dayWidth - cardWidth / 2);
+  useEffect(() => {
+    if (week.length * dayWidth > cardWidth) scrollView.current?.scrollTo({ x: centredOffset });
+  }, [week.length, dayWidth, cardWidth, centredOffset]);
 
   return (
-    <Card flush>
-      <Row spread wrap style={styles.head}>
-        <Row gap={4} style={styles.verdict}>
-          {best !== null && <Icon name="check-decagram" tone="good" size={16} />}
-          <Text
-            variant="caption"
-            weight="semibold"
-            role="heading"
-            aria-level={2}
-            style={styles.verdict}
-          >
-            {best === null ? "The week" : `Best ${relativeDay(week[best].date, today)}`}
-          </Text>
-        </Row>
-        <Row wrap gap={10} style={styles.verdict}>
-          {shows("swell") && <Legend tone="swell" text={`Swell, ${format.height.symbol}`} />}
-          {shows("total") && (
-            <Legend
-              tone="quiet"
-              icon="circle-outline"
-              text={`Total sea, ${format.height.symbol}`}
-            />
-          )}
-        </Row>
-      </Row>
+    <Card flush testID="surf-week">
+      <WeekHeading summaries={summaries} today={today} />
       <ScrollView
+        ref={scrollView}
         horizontal
         role="radiogroup"
         aria-label="Day"
+        alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.days}
       >
-        {week.map((day, at) => (
+        {summaries.map((summary, index) => (
           <WeekDay
-            key={day.date}
-            day={day}
-            sea={seas[at]}
-            window={outlooks[at].window}
-            scale_m={scale_m}
-            isToday={day.date === today}
-            isBest={at === best}
-            isChosen={day === view.day}
-            onChoose={chooseDate}
+            key={summary.day.date}
+            summary={summary}
+            width={dayWidth}
+            isSelected={index === selectedIndex}
+            onSelect={chooseDate}
           />
         ))}
       </ScrollView>
@@ -75,7 +50,5 @@ export function WeekCard({ view }: { view: SurfView }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  head: { paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 4 },
-  verdict: { flexShrink: 1 },
   days: { flexGrow: 1, paddingHorizontal: 3, paddingBottom: 4 },
 });

@@ -1,107 +1,108 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { longDate, shortWeekday } from "@/dateText";
-import { useFormat } from "@/settings/hooks/useFormat";
-import type { CleanWindow } from "@/surf/cleanWindow";
-import { seaPhrase } from "@/surf/seaText";
+import { useFormat, type Format } from "@/settings/hooks/useFormat";
+import { describeSea } from "@/surf/seaText";
 import type { Sea } from "@/surf/surfHour";
-import { prevailingWind, type SurfDay } from "@/surf/surfWeek";
+import type { DaySummary } from "@/surf/weekSummary";
 import { windPhrase, windTone, windWord } from "@/surf/windText";
 import { FlowArrow } from "@/ui/FlowArrow";
-import { Icon } from "@/ui/Icon";
 import { TapCover } from "@/ui/TapCover";
 import { Text } from "@/ui/Text";
-import { tint, TOUCH_TARGET } from "@/ui/theme";
+import { tint } from "@/ui/theme";
 import { themedSheet } from "@/ui/useTheme";
 
-const TALLEST_BAR = 30;
+const BAR_HEIGHT = { min: 2, max: 32 };
 
 interface Props {
-  day: SurfDay;
-  sea: Sea | null;
-  window: CleanWindow | null;
-  /** The height of the tallest bar. */
-  scale_m: number;
-  isToday: boolean;
-  isBest: boolean;
-  isChosen: boolean;
-  onChoose(date: string): void;
+  summary: DaySummary;
+  width: number;
+  isSelected: boolean;
+  onSelect(date: string): void;
+}
+
+function formatPeriod(sea: Sea | null, format: Format): string {
+  if (sea?.shows === "flat") return "flat";
+  if (sea?.train?.role === "heading away") return "away";
+  return format.period.text(sea?.train?.period_s ?? null);
 }
 
 export const WeekDay = memo(function WeekDay(props: Props): ReactElement {
-  const { day, sea, window, scale_m, isToday, isBest, isChosen, onChoose } = props;
+  const { summary, width, isSelected, onSelect } = props;
+  const { day, outlook, sea, relativeHeight, wind, isBest } = summary;
   const styles = useSheet();
   const format = useFormat();
-  const wind = prevailingWind(window?.hours ?? day.daytime);
-  const sentence = [
-    `${longDate(day.date)}: ${seaPhrase(sea, format)}`,
+  const barHeight = Math.max(BAR_HEIGHT.min, BAR_HEIGHT.max * relativeHeight);
+  const nameTone = isSelected ? "text" : "quiet";
+  const labelParts = [
+    `${longDate(day.date)}: ${describeSea(sea, format)}`,
     windPhrase(wind, format),
-    window && `cleanest ${format.span(window, day.zone)}`,
+    outlook.window && `cleanest ${format.span(outlook.window, day.zone)}`,
     isBest && "the best day",
   ];
 
   return (
-    <View style={[styles.day, isChosen && styles.chosen]}>
-      <View aria-hidden style={styles.figures}>
-        <Text
-          variant="caption"
-          tone={isBest ? "good" : isChosen ? "text" : "quiet"}
-          weight={isChosen || isBest ? "semibold" : "regular"}
-        >
-          {isToday ? "Today" : shortWeekday(day.date)}
-        </Text>
+    <View style={[styles.day, { width }, isSelected && styles.selected]}>
+      <View aria-hidden style={styles.values}>
+        <View style={[styles.name, isBest && styles.bestName]}>
+          <Text
+            variant="caption"
+            tone={isBest ? "card" : nameTone}
+            weight={isSelected || isBest ? "semibold" : "regular"}
+          >
+            {shortWeekday(day.date)}
+          </Text>
+        </View>
         <View style={styles.track}>
           {sea && (
             <View
-              style={[
-                styles.bar,
-                sea.shows === "total" && styles.hollow,
-                { height: Math.max(2, (TALLEST_BAR * sea.height_m) / scale_m) },
-              ]}
+              style={[styles.bar, sea.shows === "total" && styles.totalBar, { height: barHeight }]}
             />
-          )}
-          {isBest && (
-            <View style={styles.rosette}>
-              <Icon name="check-decagram" tone="good" size={14} />
-            </View>
           )}
         </View>
         <Text weight="bold" tone={sea ? "text" : "quiet"}>
           {format.height.number(sea?.height_m ?? null)}
         </Text>
         <Text variant="caption" tone="quiet">
-          {sea?.shows === "flat" ? "flat" : format.period.text(sea?.train?.period_s ?? null)}
+          {formatPeriod(sea, format)}
         </Text>
         <View style={styles.wind}>
-          <FlowArrow from={wind.from_deg} tone={windTone(wind)} size={12} />
-          <Text variant="axis" tone={windTone(wind)}>
-            {windWord(wind, "shortest")}
+          <FlowArrow from={wind.from_deg} tone={windTone(wind)} size={13} />
+          <Text variant="caption" tone={windTone(wind)} weight="semibold">
+            {format.speed.number(wind.kph)}
           </Text>
         </View>
+        <Text variant="caption" tone={windTone(wind)} style={styles.windEffect}>
+          {windWord(wind, "shortest")}
+        </Text>
       </View>
+      {isSelected && <View style={styles.outline} />}
       <TapCover
         role="radio"
-        aria-checked={isChosen}
-        label={sentence.filter(Boolean).join(", ")}
-        onPress={() => onChoose(day.date)}
+        aria-checked={isSelected}
+        label={labelParts.filter(Boolean).join(", ")}
+        onPress={() => onSelect(day.date)}
       />
     </View>
   );
 });
 
-const useSheet = themedSheet(({ colours, textScale }) => ({
-  day: { flexGrow: 1, width: TOUCH_TARGET * textScale, borderRadius: 12, overflow: "hidden" },
-  chosen: { backgroundColor: tint(colours.swell), boxShadow: `inset 0 0 0 1.5px ${colours.swell}` },
-  figures: { alignItems: "center", paddingVertical: 5 },
-  track: { height: TALLEST_BAR + 2, justifyContent: "flex-end", marginBottom: 2 },
-  bar: { width: 20, borderRadius: 5, backgroundColor: colours.swell },
-  hollow: { backgroundColor: colours.card, borderWidth: 1.5, borderColor: colours.quiet },
-  rosette: {
+const useSheet = themedSheet(({ colours }) => ({
+  day: { flexGrow: 1, borderRadius: 12, overflow: "hidden" },
+  selected: { backgroundColor: tint(colours.swell) },
+  outline: {
     position: "absolute",
-    right: -8,
-    bottom: -1,
-    borderRadius: 7,
-    backgroundColor: colours.card,
+    inset: 0,
+    borderRadius: 12,
+    borderWidth: 1.5,
+    borderColor: colours.swell,
   },
-  wind: { flexDirection: "row", alignItems: "center" },
+  values: { alignItems: "center", paddingVertical: 5 },
+  name: { borderRadius: 8, paddingHorizontal: 4 },
+  bestName: { backgroundColor: colours.good },
+  track: { height: BAR_HEIGHT.max + 3, justifyContent: "flex-end", marginBottom: 2 },
+  bar: { width: 20, borderRadius: 5, backgroundColor: colours.swell },
+  totalBar: { backgroundColor: colours.card, borderWidth: 1.5, borderColor: colours.quiet },
+  wind: { flexDirection: "row", alignItems: "center", columnGap: 1, marginTop: 2 },
+  windEffect: { marginTop: -4 },
 }));
