@@ -29,20 +29,22 @@ const shoreline = once(() => {
   return { pieces, boxes };
 });
 
-function isLeftOf(line: Line, x: number, y: number): boolean {
-  return (line[2] - line[0]) * (y - line[1]) > (line[3] - line[1]) * (x - line[0]);
+function isLeftOf(x1: number, y1: number, x2: number, y2: number, x: number, y: number): boolean {
+  return (x2 - x1) * (y - y1) > (y2 - y1) * (x - x1);
 }
 
-function hasAnEndEitherSide(line: Line, of: Line): boolean {
-  return isLeftOf(of, line[0], line[1]) !== isLeftOf(of, line[2], line[3]);
-}
-
-function crossesPiece(line: Line, piece: readonly number[]): boolean {
-  for (let at = 2; at < piece.length; at += 2) {
-    const shore: Line = [piece[at - 2], piece[at - 1], piece[at], piece[at + 1]];
-    if (hasAnEndEitherSide(shore, line) && hasAnEndEitherSide(line, shore)) return true;
+/** Two segments cross if the ends of each lie on opposite sides of the other. */
+function countCrossings([x1, y1, x2, y2]: Line, polyline: readonly number[]): number {
+  let count = 0;
+  for (let index = 0; index + 3 < polyline.length; index += 2) {
+    const ax = polyline[index];
+    const ay = polyline[index + 1];
+    const bx = polyline[index + 2];
+    const by = polyline[index + 3];
+    if (isLeftOf(x1, y1, x2, y2, ax, ay) === isLeftOf(x1, y1, x2, y2, bx, by)) continue;
+    if (isLeftOf(ax, ay, bx, by, x1, y1) !== isLeftOf(ax, ay, bx, by, x2, y2)) count += 1;
   }
-  return false;
+  return count;
 }
 
 function crossesAnyPiece(degrees: Line): boolean {
@@ -51,7 +53,7 @@ function crossesAnyPiece(degrees: Line): boolean {
   const [x1, y1, x2, y2] = line;
   return boxes
     .search(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2))
-    .some((index) => crossesPiece(line, pieces[index]));
+    .some((index) => countCrossings(line, pieces[index]) > 0);
 }
 
 /** For a short, straight line. Lakes and islets have no shoreline here. */
@@ -61,4 +63,16 @@ export function crossesShore(from: Position, to: Position): boolean {
   if (crossesAnyPiece([fromLon, from.lat, fromLon + turn, to.lat])) return true;
   const crosses180 = Math.abs(toLon - fromLon) > 180;
   return crosses180 && crossesAnyPiece([toLon - turn, from.lat, toLon, to.lat]);
+}
+
+/** A position is on land if a ray from it to the North Pole crosses the shore an odd number of times. */
+export function isOnLand({ lat, lon }: Position): boolean {
+  const { pieces, boxes } = shoreline();
+  // Vertices have integer coordinates, so a ray at a half unit passes through none.
+  const x = Math.floor(turnBetween(0, lon) * UNITS_PER_DEGREE) + 0.5;
+  const ray: Line = [x, lat * UNITS_PER_DEGREE, x, 90 * UNITS_PER_DEGREE];
+  const crossingCount = boxes
+    .search(...ray)
+    .reduce((sum, index) => sum + countCrossings(ray, pieces[index]), 0);
+  return crossingCount % 2 === 1;
 }

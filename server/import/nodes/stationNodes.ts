@@ -3,7 +3,7 @@ import { positionAlong, type Position } from "@/geometry";
 import { OFFSHORE_KM, type Station } from "@/station";
 import type { Point } from "../../models/quantities";
 import { movePosition, nearbyKm, offsetKm, RADIANS, type Grid, type GridNode } from "./grid";
-import { crossesShore } from "./shoreline";
+import { crossesShore, isOnLand } from "./shoreline";
 
 const LAND_REACH_KM = 30;
 const SEA_REACH_KM = 50;
@@ -39,7 +39,7 @@ function isBehind(station: Station, node: GridNode): boolean {
 
 /**
  * Whether a sector of MIN_OPEN_SECTOR_DEG, with its apex at `origin` and one edge ending at `node`,
- * is free of shoreline. Shoreline within `ignoredKm` of the origin does not count.
+ * is all water. Land within `ignoredKm` of the origin does not count.
  */
 function hasOpenSector(origin: Position, node: GridNode, ignoredKm: number): boolean {
   const { east, north } = offsetKm(origin, node);
@@ -55,7 +55,9 @@ function hasOpenSector(origin: Position, node: GridNode, ignoredKm: number): boo
   };
   const isSectorClear = (widthDeg: number): boolean =>
     isRayClear(widthDeg / 2) && isRayClear(widthDeg);
-  return isRayClear(0) && [MIN_OPEN_SECTOR_DEG, -MIN_OPEN_SECTOR_DEG].some(isSectorClear);
+  // A model's sea node can lie on real land, where a ray that is all over land crosses no shore.
+  if (!isRayClear(0) || isOnLand(node)) return false;
+  return [MIN_OPEN_SECTOR_DEG, -MIN_OPEN_SECTOR_DEG].some(isSectorClear);
 }
 
 /** Accepts nodes seaward of the station and open to `offshore` or, if that is null, to the station. */

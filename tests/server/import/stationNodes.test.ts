@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { turnBetween } from "@/geometry";
 import { regularGrid } from "../../../server/import/nodes/regularGrid";
-import { crossesShore } from "../../../server/import/nodes/shoreline";
+import { crossesShore, isOnLand } from "../../../server/import/nodes/shoreline";
 import { waveNodes, weatherNodes } from "../../../server/import/nodes/stationNodes";
 import { testStation } from "../../support/replies";
 
@@ -42,6 +42,10 @@ describe("the wave node", () => {
 
   test("is found for a beach with no seaward bearing (Mimizan)", () => {
     assert.equal(chooseWaveNode(createStation(44.21, -1.29, null), ["44.25 -1.5"]), "44.25 -1.5");
+  });
+
+  test("is never a model's sea node that lies inland, across a peninsula (Brest)", () => {
+    assert.equal(chooseWaveNode(createStation(48.383, -4.5, null), ["48.5 -4.75"]), undefined);
   });
 
   for (const [obstacle, station, seaNodes] of [
@@ -88,3 +92,18 @@ test("shoreline crossings are detected across 180°", () => {
   assert.equal(crossesShore(offChukotka, { lat: 65.1, lon: 179.3 }), true);
   assert.equal(crossesShore(offChukotka, { lat: 64.6, lon: 179.8 }), false);
 });
+
+for (const [name, lat, lon, expected] of [
+  ["Paris", 48.85, 2.35, true],
+  ["central Tasmania", -42, 146.5, true],
+  ["Chukotka at 180°", 67, 180, true],
+  ["the Bay of Biscay", 45, -4, false],
+  ["the Black Sea", 43, 34, false],
+  ["the Caspian Sea", 42, 51, false],
+  ["the ocean south of Fiji at 180°", -25, 180, false],
+  ["the ocean south of Africa", -40, 20, false],
+]) {
+  test(`${name} is ${expected ? "land" : "water"}`, () => {
+    assert.equal(isOnLand({ lat, lon }), expected);
+  });
+}
