@@ -1,4 +1,4 @@
-// A synthetic model run with the size, packing and steps of NOAA's global 0.25° files.
+// A synthetic model run with the grid, packing and steps of NOAA's global 0.25° files.
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { positionAlong, type Position } from "@/geometry";
@@ -11,7 +11,7 @@ import { FIELD_RANGES, getStepKeys, hashToUnit, listSteps, type Product } from "
 const GLOBAL_GRID = getGridKeys({ north: 90, south: -90, west: 0, east: 359.75 });
 const COMPLEX_PACKING = { bitsPerValue: 10, packingType: "grid_complex_spatial_differencing" };
 const JPEG_2000_PACKING = { bitsPerValue: 10, packingType: "grid_jpeg" };
-/** With this share of noise, a field packs to about the size of a real one. */
+/** With this share of noise, a field decodes in about the time of a real one. */
 const NOISE_FRACTION = 0.03;
 const INLAND_KM = 15;
 

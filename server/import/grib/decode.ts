@@ -31,17 +31,28 @@ function valuesOf(field: GribField): Float64Array {
   return field.numbers("bitmap", values).map((present) => (present ? constant : NaN));
 }
 
+/** Ignores NaN. */
+function findExtremes(values: Float64Array): Pick<Decoded, "lowest" | "highest"> {
+  let lowest = Infinity;
+  let highest = -Infinity;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
+    if (value < lowest) lowest = value;
+    if (value > highest) highest = value;
+  }
+  return { lowest, highest };
+}
+
+function gatherValues(values: Float64Array, indexes: Int32Array): Float64Array {
+  const gathered = new Float64Array(indexes.length);
+  for (let index = 0; index < indexes.length; index++) gathered[index] = values[indexes[index]];
+  return gathered;
+}
+
 /** The values at `nodes`, or at every node. */
 export function decodeField(address: FieldAddress, nodes?: Int32Array): Decoded {
   const all = readField(address, valuesOf);
-  let lowest = Infinity;
-  let highest = -Infinity;
-  for (let node = 0; node < all.length; node++) {
-    if (all[node] < lowest) lowest = all[node];
-    if (all[node] > highest) highest = all[node];
-  }
-  const values = nodes ? new Float64Array(nodes).map((node) => all[node]) : all.slice();
-  return { values, lowest, highest };
+  return { values: nodes ? gatherValues(all, nodes) : all.slice(), ...findExtremes(all) };
 }
 
 /** Null for a projection that ecCodes cannot work out. */
