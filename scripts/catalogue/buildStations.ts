@@ -5,6 +5,7 @@ import { createCandidateFinder, isBorrowable, type Candidate } from "./gauges/bo
 import { measureBorrowingError, type ErrorSummary } from "./gauges/crossValidation";
 import { loadGauges } from "./gauges/loadGauges";
 import { assignIds, attachReleasedIds } from "./ids";
+import { qualifyNamesakes } from "./namesakes";
 import { mapWithProgress } from "./progress";
 import { sortByProminence } from "./ranking";
 import { computeSeawardBearing } from "./sea/bearing";
@@ -14,7 +15,7 @@ import { rasteriseCoastline } from "./sea/raster";
 import { findShore, isOnWaterfront } from "./sea/shore";
 import { selectSites, type Site } from "./sites";
 import { createSpatialIndex } from "./spatialIndex";
-import { addPlaces } from "./towns/addedPlaces";
+import { correctTowns } from "./towns/correctTowns";
 import { loadTowns } from "./towns/loadTowns";
 
 export interface StationRow extends Site, Area {
@@ -55,7 +56,7 @@ export function buildStations({
   console.log("Rasterising the coastline");
   const sea = createSeaGraph(rasteriseCoastline(coastline));
   console.log("Loading towns");
-  const townIndex = createSpatialIndex(addPlaces(sea, loadTowns()));
+  const townIndex = createSpatialIndex(correctTowns(sea, loadTowns()));
   const gauges = loadGauges(sea, townIndex, excludeNonCommercial);
   const gaugeIndex = createSpatialIndex(gauges);
   const sites = attachReleasedIds(
@@ -88,7 +89,7 @@ export function buildStations({
     ownGauge ? [{ heldOut: ownGauge, candidates }] : [],
   );
   return {
-    rows: assignIds(sortByProminence(rows, townIndex)),
+    rows: qualifyNamesakes(assignIds(sortByProminence(rows, townIndex)), townIndex),
     borrowingError: measureBorrowingError(borrowingPlaces, trials),
   };
 }

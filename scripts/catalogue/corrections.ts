@@ -13,8 +13,12 @@ export const corrections = {
   gaugeNames: toMap(file.gaugeNames),
   /** "Name, country code" to [latitude, longitude]. */
   addedPlaces: toMap(file.addedPlaces),
-  /** "Name, country code" to further names that find the station. */
-  stationAliases: toMap(file.stationAliases),
+  /** "Name, country code" to display name. */
+  townNames: toMap(file.townNames),
+  /** "Name, country code" to further names that find the town. */
+  townAliases: toMap(file.townAliases),
+  /** Region or country name to display name. */
+  areaNames: toMap(file.areaNames),
   /** Region or country name to further names that find it. */
   areaAliases: toMap(file.areaAliases),
 };

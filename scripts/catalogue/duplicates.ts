@@ -6,20 +6,25 @@ export interface NamedPosition extends Position {
   name: string;
 }
 
-export const SAME_POSITION_RADIUS_KM = 1;
+const SAME_POSITION_RADIUS_KM = 1;
 export const SAME_NAME_RADIUS_KM = 10;
 
+export function hasSamePosition(a: Position, b: Position): boolean {
+  return distanceKm(a, b) <= SAME_POSITION_RADIUS_KM;
+}
+
 /**
- * Groups items that have the same position, or the same name and nearby positions. Each group
- * starts with its earliest item. `canMerge` can keep differently named items apart.
+ * Groups nearby items that have the same name or satisfy `isSameLocation`. Each group starts with
+ * its earliest item.
  */
 export function groupDuplicates<Item extends NamedPosition>(
   items: readonly Item[],
-  canMerge: (a: Item, b: Item) => boolean,
+  isSameLocation: (item: Item, earlier: Item) => boolean,
 ): Item[][] {
-  function isDuplicate(a: Item, b: Item): boolean {
-    if (toComparisonKey(a.name) === toComparisonKey(b.name)) return true;
-    return distanceKm(a, b) <= SAME_POSITION_RADIUS_KM && canMerge(a, b);
+  function isDuplicate(item: Item, earlier: Item): boolean {
+    return (
+      toComparisonKey(item.name) === toComparisonKey(earlier.name) || isSameLocation(item, earlier)
+    );
   }
 
   const index = createSpatialIndex(items);

@@ -1,16 +1,13 @@
 // Favourites are stored by station id, so a released id must stay valid and keep its location.
-import { distanceKm } from "@/geometry";
 import type { Station } from "@/station";
 import { fold } from "@/stations/fold";
-import { SAME_NAME_RADIUS_KM, SAME_POSITION_RADIUS_KM, type NamedPosition } from "./duplicates";
+import { hasSamePosition, SAME_NAME_RADIUS_KM, type NamedPosition } from "./duplicates";
 import { createSpatialIndex } from "./spatialIndex";
 
 type ReleasedStation = NamedPosition & Pick<Station, "id">;
 type IdSource = Pick<Station, "name" | "region" | "country"> & { releasedId?: string };
 
 const hasSameName = (a: NamedPosition, b: NamedPosition): boolean => a.name === b.name;
-const hasSamePosition = (a: NamedPosition, b: NamedPosition): boolean =>
-  distanceKm(a, b) <= SAME_POSITION_RADIUS_KM;
 
 /**
  * Sets `releasedId` on the site that corresponds to each released station, matched by name and then

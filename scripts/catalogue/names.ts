@@ -34,6 +34,8 @@ function expandSynonyms(key: string): string[] {
 /** The distinct folded forms in which users type `names`. */
 export function toSearchKeys(names: readonly string[]): string[] {
   const keys = names
+    // A bilingual name, such as "Donostia / San Sebastián", is also found by each part.
+    .flatMap((name) => [name, ...name.split("/")])
     .flatMap((name) => [name, name.replace(APOSTROPHES, " "), expandDigraphs(name)])
     .map(fold)
     .filter((key) => key !== "");

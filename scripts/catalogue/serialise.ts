@@ -29,7 +29,7 @@ interface PackedCatalogue {
 }
 
 /** Countries where users name the county or province more often than the region. */
-const COUNTY_SEARCH_COUNTRIES = new Set(["ES", "FR", "GB", "IE"]);
+const COUNTY_SEARCH_COUNTRIES = new Set(["ES", "FR", "GB", "IE", "IT", "US"]);
 
 function getAreaNames({ country, region, county }: Area): string[] {
   const { name, native } = getCountryNames(country);
@@ -44,16 +44,6 @@ function formatAreaKeys(area: Area): string {
     ...(corrections.areaAliases.get(name) ?? []),
   ]);
   return [...toSearchKeys(names), fold(`${area.stateCode ?? ""} ${area.country}`)].join("|");
-}
-
-/** An entry of `stationAliases` applies to the most prominent station with its name and country. */
-function formatSearchKeys(rows: readonly StationRow[]): string[] {
-  const labels = rows.map(({ name, country }) => `${name}, ${country}`);
-  assertCorrectionsMatch("stationAliases", labels);
-  const names = rows.map(({ name, aliases }) => [name, ...aliases]);
-  for (const [label, aliases] of corrections.stationAliases)
-    names[labels.indexOf(label)].push(...aliases);
-  return names.map((rowNames) => toSearchKeys(rowNames).join("|"));
 }
 
 /** Returns the index of `line` in `table`, appending it if it is new. */
@@ -87,7 +77,9 @@ export function serialiseCatalogue(rows: readonly StationRow[]): string {
   const packed: PackedCatalogue = {
     ids: rows.map(({ id }) => id).join("\n"),
     details: details.join("\n"),
-    searchKeys: formatSearchKeys(rows).join("\n"),
+    searchKeys: rows
+      .map(({ name, aliases }) => toSearchKeys([name, ...aliases]).join("|"))
+      .join("\n"),
     lats: rows.map(({ lat }) => roundTo(lat, 3)),
     lons: rows.map(({ lon }) => roundTo(lon, 3)),
     areaIndexes,

@@ -1,8 +1,8 @@
 // Selects the catalogue's locations from the gauges and the towns.
-import { groupDuplicates, SAME_NAME_RADIUS_KM } from "./duplicates";
+import { groupDuplicates, hasSamePosition, SAME_NAME_RADIUS_KM } from "./duplicates";
 import { findInlandGauge } from "./gauges/assignment";
 import type { TideGauge } from "./gauges/loadGauges";
-import { isTownName } from "./gauges/names";
+import { isPrimaryTownName, isTownName } from "./gauges/names";
 import { stripQualifier } from "./names";
 import { mapWithProgress } from "./progress";
 import type { SeaGraph } from "./sea/graph";
@@ -20,30 +20,41 @@ export interface Site extends ShorePosition {
 
 type TownSite = Site & { town: Town };
 
-/** A place of unknown kind this close to another is assumed to be a housing estate or a quarter. */
-const URBAN_RADIUS_KM = 2.5;
-const BEACH_NAME_PATTERN = /\b(beach|plage|playa|platja|praia|strand|lido)\b/i;
+/** The gazetteer lists housing estates and numbered city sectors as places. */
+const HOUSING_ESTATE_PATTERN = / (Estate|Court|Terrace|Gardens?)$/;
+const NUMBERED_SECTOR_PATTERN = / \d\d$/;
 
-function isDistinctPlace({ town, shore }: TownSite, townIndex: SpatialIndex<Town>): boolean {
-  if (town.kind === "town") return true;
-  if (!isOnWaterfront(shore)) return false;
-  if (town.kind === "district" || BEACH_NAME_PATTERN.test(town.name)) return true;
-  return townIndex.findNear(town, { radiusKm: URBAN_RADIUS_KM, limit: 2 }).length === 1;
+/** A part of a city is listed only if it is on the waterfront. */
+function isDistinctPlace({ town, shore }: TownSite): boolean {
+  if (NUMBERED_SECTOR_PATTERN.test(town.name)) return false;
+  return town.isIndependent || (isOnWaterfront(shore) && !HOUSING_ESTATE_PATTERN.test(town.name));
+}
+
+/** The largest of `towns` that has the gauge's name, preferring primary names to alternates. */
+function findNamesakeTown(gauge: TideGauge, towns: readonly Town[]): Town | undefined {
+  const names = [gauge.name, ...gauge.aliases].map(stripQualifier);
+  const largestFirst = towns.toSorted((a, b) => b.population - a.population);
+  return (
+    largestFirst.find((town) => names.some((name) => isPrimaryTownName(town, name))) ??
+    // The alternate names of US towns are mostly former names, which now denote other places.
+    largestFirst.find(
+      (town) => town.country !== "US" && names.some((name) => isTownName(town, name)),
+    )
+  );
 }
 
 /** Pairs each town with the first gauge that has its name. */
 function createGaugeSites(gauges: readonly TideGauge[], townIndex: SpatialIndex<Town>): Site[] {
   const pairedTowns = new Set<Town>();
+  const filter = (town: Town): boolean => !pairedTowns.has(town);
   return gauges.map((gauge) => {
-    const { lat, lon, shore } = gauge;
-    const names = [gauge.name, ...gauge.aliases];
-    const town = townIndex
-      .findNear(gauge, { radiusKm: SAME_NAME_RADIUS_KM })
-      .filter((candidate) => names.some((name) => isTownName(candidate, stripQualifier(name))))
-      .sort((a, b) => b.population - a.population)
-      .find((candidate) => !pairedTowns.has(candidate));
+    const town = findNamesakeTown(
+      gauge,
+      townIndex.findNear(gauge, { radiusKm: SAME_NAME_RADIUS_KM, filter }),
+    );
     if (town) pairedTowns.add(town);
-    const aliases = [...names, ...(town?.aliases ?? [])];
+    const { lat, lon, shore } = gauge;
+    const aliases = [gauge.name, ...gauge.aliases, ...(town?.aliases ?? [])];
     return { lat, lon, shore, name: town?.name ?? gauge.name, aliases, town, ownGauge: gauge };
   });
 }
@@ -53,11 +64,16 @@ function createTownSite(sea: SeaGraph, town: Town): TownSite {
   return { lat, lon, name, aliases, town, shore: findShore(sea, town) };
 }
 
+/** Two gauges are never merged here, because `loadGauges` has already deduplicated them. */
+function isSameSiteLocation(a: Site, b: Site): boolean {
+  return hasSamePosition(a, b) && !(a.ownGauge && b.ownGauge);
+}
+
 /** Keeps the position and gauge of the first site, and takes the name of the largest town. */
 function mergeSites(group: Site[]): Site {
   const [first] = group;
   const [largest] = group
-    .filter((site) => site === first || site.town?.kind === "town")
+    .filter((site) => site === first || site.town?.isIndependent)
     .sort((a, b) => (b.town?.population ?? -1) - (a.town?.population ?? -1));
   const aliases = group.flatMap((site) => [site.name, ...site.aliases]);
   return { ...first, name: largest.name, town: largest.town, aliases };
@@ -75,10 +91,7 @@ export function selectSites(
     createTownSite(sea, town),
   )
     .filter((site) => site.shore || findInlandGauge(site, gaugeIndex))
-    .filter((site) => isDistinctPlace(site, townIndex))
+    .filter(isDistinctPlace)
     .sort((a, b) => b.town.population - a.town.population);
-  // Gauges are already deduplicated.
-  return groupDuplicates([...gaugeSites, ...townSites], (a, b) => !a.ownGauge || !b.ownGauge).map(
-    mergeSites,
-  );
+  return groupDuplicates([...gaugeSites, ...townSites], isSameSiteLocation).map(mergeSites);
 }

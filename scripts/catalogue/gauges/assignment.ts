@@ -1,11 +1,16 @@
 import { distanceKm } from "@/geometry";
 import { SAME_NAME_RADIUS_KM, type NamedPosition } from "../duplicates";
+import { isOnWaterfront, type ShorePosition } from "../sea/shore";
 import type { Site } from "../sites";
 import type { SpatialIndex } from "../spatialIndex";
-import { LOCAL_GAUGE_RADIUS_KM, selectBorrowedGauge, type Candidate } from "./borrowing";
+import {
+  isBorrowable,
+  LOCAL_GAUGE_RADIUS_KM,
+  selectBorrowedGauge,
+  type Candidate,
+} from "./borrowing";
 import type { TideGauge } from "./loadGauges";
 import { startsWithTownName } from "./names";
-import { isOnWaterfront, type ShorePosition } from "../sea/shore";
 
 /**
  * The gauge of a town on a harbour or tidal river that the coastline omits. No water route exists
@@ -15,13 +20,15 @@ export function findInlandGauge(
   place: NamedPosition & ShorePosition,
   gaugeIndex: SpatialIndex<TideGauge>,
 ): Candidate | undefined {
+  // A waterfront place shows the tides of its beach, not of the lagoon behind it.
+  const localRadiusKm = isOnWaterfront(place.shore) ? 0 : LOCAL_GAUGE_RADIUS_KM;
   return gaugeIndex
     .findNear(place, { radiusKm: place.shore?.distanceKm ?? SAME_NAME_RADIUS_KM })
     .map((gauge) => ({ gauge, distanceKm: distanceKm(place, gauge) }))
     .find(
       (candidate) =>
         startsWithTownName(candidate.gauge.name, place.name) ||
-        (!isOnWaterfront(candidate.gauge.shore) && candidate.distanceKm <= LOCAL_GAUGE_RADIUS_KM),
+        (!isBorrowable(candidate.gauge) && candidate.distanceKm <= localRadiusKm),
     );
 }
 

@@ -1,11 +1,11 @@
 // Selects the gauge whose tides are shown at a place that has none.
 import { distanceKm } from "@/geometry";
+import { isAlmostTideless } from "@/tides/coefficient";
 import type { SeaGraph, SeaNode } from "../sea/graph";
 import { traverseSea } from "../sea/routes";
 import { isOnWaterfront, type ShorePosition } from "../sea/shore";
 import type { TideGauge } from "./loadGauges";
 import { haveSimilarTides, type TideSummary } from "./predictions";
-import { getAmplitude } from "./records";
 
 /** A gauge and its distance from a place. */
 export interface Candidate<Gauge = TideGauge> {
@@ -14,17 +14,23 @@ export interface Candidate<Gauge = TideGauge> {
 }
 
 export const MAX_BORROWING_DISTANCE_KM = 100;
-/** A gauge this close to a place counts as the place's own. */
 export const LOCAL_GAUGE_RADIUS_KM = 3;
+/** A local gauge is compared with gauges many times as distant, so it may differ more. */
+const LOCAL_TOLERANCE_MIN = 60;
+const MAX_MICROTIDAL_RANGE_M = 0.2;
+const MAX_MICROTIDAL_DISTANCE_KM = 25;
 const COMPARISON_GAUGE_COUNT = 3;
 const MIN_COMPARISON_MARGIN_KM = 20;
 /** Routes pass through node centroids, which lengthens them by up to about this much. */
 const ROUTE_OVERESTIMATE_KM = 2;
-/** A larger fortnightly constituent indicates a river or a drying harbour, with raised low waters. */
-const MAX_MSF_AMPLITUDE_M = 0.15;
+/** NOAA's domestic positions are precise, so a gauge further from the sea is in unmapped water. */
+const MAX_US_SHORE_DISTANCE_KM = 0.5;
 
-export function isBorrowable(gauge: TideGauge): boolean {
-  return isOnWaterfront(gauge.shore) && getAmplitude(gauge.record, "MSF") <= MAX_MSF_AMPLITUDE_M;
+/** False for a gauge in a creek or lagoon, whose water routes would start from the wrong shore. */
+export function isBorrowable({ record, shore }: TideGauge): boolean {
+  if (!isOnWaterfront(shore)) return false;
+  if (record.country_code !== "US") return true;
+  return shore.distanceKm <= MAX_US_SHORE_DISTANCE_KM && !record.name.includes("(Inside)");
 }
 
 function getSearchRadiusKm([nearest]: readonly Candidate<unknown>[]): number {
@@ -66,13 +72,22 @@ export function createCandidateFinder<Gauge extends ShorePosition>(
   };
 }
 
+/** A very small tide indicates an amphidromic point, around which high-water times change fast. */
+function isDistantMicrotide(candidate: Candidate<TideSummary>): boolean {
+  const { springRange_m } = candidate.gauge;
+  const isMicrotidal = !isAlmostTideless(springRange_m) && springRange_m < MAX_MICROTIDAL_RANGE_M;
+  return isMicrotidal && candidate.distanceKm > MAX_MICROTIDAL_DISTANCE_KM;
+}
+
 /** The nearest candidate, or null if the tide varies too fast along this coast to borrow it. */
 export function selectBorrowedGauge<Gauge extends TideSummary>([
   nearest,
   ...others
 ]: readonly Candidate<Gauge>[]): Candidate<Gauge> | null {
   if (!nearest) return null;
-  if (nearest.distanceKm <= LOCAL_GAUGE_RADIUS_KM || others.length === 0) return nearest;
+  if (others.length === 0) return isDistantMicrotide(nearest) ? null : nearest;
   const comparisonGauges = others.map(({ gauge }) => gauge);
-  return haveSimilarTides(nearest.gauge, comparisonGauges) ? nearest : null;
+  const tolerance_min =
+    nearest.distanceKm <= LOCAL_GAUGE_RADIUS_KM ? LOCAL_TOLERANCE_MIN : undefined;
+  return haveSimilarTides(nearest.gauge, comparisonGauges, tolerance_min) ? nearest : null;
 }

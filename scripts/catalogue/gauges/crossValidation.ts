@@ -25,7 +25,7 @@ export interface ErrorSummary {
   p90_min: number;
 }
 
-const BAND_LIMITS_KM = [3, 10, 25, 50, MAX_BORROWING_DISTANCE_KM];
+const BAND_LIMITS_KM = [10, 25, 50, MAX_BORROWING_DISTANCE_KM];
 
 function getBandIndex([nearest]: Candidates): number {
   return BAND_LIMITS_KM.findIndex((limit) => nearest.distanceKm <= limit);

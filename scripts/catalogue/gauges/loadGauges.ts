@@ -1,6 +1,7 @@
+import { distanceKm } from "@/geometry";
 import { isAlmostTideless } from "@/tides/coefficient";
 import { corrections } from "../corrections";
-import { groupDuplicates, SAME_NAME_RADIUS_KM } from "../duplicates";
+import { groupDuplicates, hasSamePosition, SAME_NAME_RADIUS_KM } from "../duplicates";
 import { toComparisonKey } from "../names";
 import { mapWithProgress } from "../progress";
 import type { SeaGraph } from "../sea/graph";
@@ -15,7 +16,9 @@ interface LocatedRecord extends ShorePosition {
   record: GaugeRecord;
 }
 
-export interface TideGauge extends LocatedRecord, TideSummary {
+type PredictedRecord = LocatedRecord & TideSummary;
+
+export interface TideGauge extends PredictedRecord {
   name: string;
   /** The names of the gauges that were merged into this one. */
   aliases: string[];
@@ -28,8 +31,10 @@ const MAX_OFFSHORE_DISTANCE_KM = 12;
 /** The coastline omits the smallest islands. */
 const ISLAND_NAME_PATTERN = /\b(Key|Cay|Atoll|Islands?)\b/;
 const TOWN_SPELLING_RADIUS_KM = 25;
-const LOCK_RADIUS_KM = 3;
-const LOCK_RANGE_RATIO = 5;
+const LOCK_THRESHOLD = { radiusKm: 3, rangeRatio: 5 };
+const LAGOON_THRESHOLD = { radiusKm: 25, rangeRatio: 2 };
+/** Many TICON positions are rounded to a minute of arc. */
+const TICON_POSITION_TOLERANCE_KM = 2.5;
 
 function locateRecord(sea: SeaGraph, record: GaugeRecord): LocatedRecord {
   const correctedPosition = corrections.gaugePositions.get(record.id);
@@ -39,8 +44,10 @@ function locateRecord(sea: SeaGraph, record: GaugeRecord): LocatedRecord {
 }
 
 function isOffshorePlatform(sea: SeaGraph, gauge: LocatedRecord): boolean {
-  const name = corrections.gaugeNames.get(gauge.record.name) ?? gauge.record.name;
-  return !ISLAND_NAME_PATTERN.test(name) && !hasLandWithin(sea, gauge, MAX_OFFSHORE_DISTANCE_KM);
+  return (
+    !ISLAND_NAME_PATTERN.test(gauge.record.name) &&
+    !hasLandWithin(sea, gauge, MAX_OFFSHORE_DISTANCE_KM)
+  );
 }
 
 function isInlandWater({ record, shore }: LocatedRecord): boolean {
@@ -48,15 +55,39 @@ function isInlandWater({ record, shore }: LocatedRecord): boolean {
   return Math.max(getAmplitude(record, "M2"), getAmplitude(record, "K1")) < MIN_INLAND_AMPLITUDE_M;
 }
 
-/** A gauge behind a lock or sluice has a small fraction of the range of the gauge outside it. */
-function isBehindLock(gauge: TideGauge, gaugeIndex: SpatialIndex<TideGauge>): boolean {
-  if (isOfficial(gauge.record)) return false;
-  return gaugeIndex
-    .findNear(gauge, { radiusKm: LOCK_RADIUS_KM })
+/** Whether a gauge within `radiusKm` has a tide more than `rangeRatio` times as large. */
+function hasLargerTideNearby(
+  gauge: PredictedRecord,
+  index: SpatialIndex<PredictedRecord>,
+  { radiusKm, rangeRatio }: { radiusKm: number; rangeRatio: number },
+): boolean {
+  return index
+    .findNear(gauge, { radiusKm })
     .some(
       ({ springRange_m }) =>
-        !isAlmostTideless(springRange_m) && springRange_m > LOCK_RANGE_RATIO * gauge.springRange_m,
+        !isAlmostTideless(springRange_m) && springRange_m > rangeRatio * gauge.springRange_m,
     );
+}
+
+function isBehindLock(gauge: PredictedRecord, index: SpatialIndex<PredictedRecord>): boolean {
+  return !isOfficial(gauge.record) && hasLargerTideNearby(gauge, index, LOCK_THRESHOLD);
+}
+
+/** True if the name alone could mean another gauge, or the open coast beside a lagoon. */
+function hasAmbiguousName(gauge: PredictedRecord, index: SpatialIndex<PredictedRecord>): boolean {
+  const key = toComparisonKey(gauge.record.name);
+  const hasNamesake = index
+    .findNear(gauge, { radiusKm: SAME_NAME_RADIUS_KM })
+    .some((other) => other !== gauge && toComparisonKey(other.record.name) === key);
+  return hasNamesake || hasLargerTideNearby(gauge, index, LAGOON_THRESHOLD);
+}
+
+function isSameGaugeLocation(gauge: TideGauge, earlier: TideGauge): boolean {
+  const isClose = isOfficial(gauge.record)
+    ? hasSamePosition(gauge, earlier)
+    : distanceKm(gauge, earlier) <= TICON_POSITION_TOLERANCE_KM;
+  // Gauges on the two sides of a barrier island are close together, but hours apart.
+  return isClose && haveSimilarTides(gauge, [earlier]);
 }
 
 /** One gauge per location, with the authorities' main gauges first. */
@@ -68,34 +99,25 @@ export function loadGauges(
   const records = loadGaugeRecords(excludeNonCommercial)
     .map((record) => locateRecord(sea, record))
     .filter((gauge) => !isOffshorePlatform(sea, gauge) && !isInlandWater(gauge));
+  const predicted = mapWithProgress("Predicting a year at each gauge", records, (gauge) => ({
+    ...gauge,
+    ...summariseTides(gauge.record.id),
+  }));
 
-  const recordIndex = createSpatialIndex(records);
-  const gauges = mapWithProgress("Predicting a year at each gauge", records, (gauge): TideGauge => {
-    const { record } = gauge;
-    const isAmbiguous = recordIndex
-      .findNear(gauge, { radiusKm: SAME_NAME_RADIUS_KM })
-      .some(
-        (other) =>
-          other !== gauge && toComparisonKey(other.record.name) === toComparisonKey(record.name),
+  const index = createSpatialIndex(predicted);
+  const gauges = predicted
+    .filter((gauge) => !isBehindLock(gauge, index))
+    .map((gauge): TideGauge => {
+      const towns = townIndex.findNear(gauge, { radiusKm: TOWN_SPELLING_RADIUS_KM });
+      const name = getGaugeName(
+        gauge.record,
+        towns.map((town) => town.name),
+        hasAmbiguousName(gauge, index),
       );
-    const townNames = townIndex
-      .findNear(gauge, { radiusKm: TOWN_SPELLING_RADIUS_KM })
-      .map(({ name }) => name);
-    return {
-      ...gauge,
-      ...summariseTides(record.id),
-      name: getGaugeName(record, townNames, isAmbiguous),
-      aliases: [],
-    };
-  });
-
-  const gaugeIndex = createSpatialIndex(gauges);
-  const tidalGauges = gauges.filter((gauge) => !isBehindLock(gauge, gaugeIndex));
-  // Gauges on the two sides of a barrier island are close together, but hours apart.
-  return groupDuplicates(tidalGauges, (a, b) => haveSimilarTides(a, [b])).map(
-    ([first, ...others]) => ({
-      ...first,
-      aliases: others.map(({ name }) => name),
-    }),
-  );
+      return { ...gauge, name, aliases: [] };
+    });
+  return groupDuplicates(gauges, isSameGaugeLocation).map(([first, ...others]) => ({
+    ...first,
+    aliases: others.map(({ name }) => name),
+  }));
 }

@@ -8,7 +8,15 @@ import { isOfficial, type GaugeRecord } from "./records";
 /** Networks, instruments and territories appended to the place name. */
 const SUFFIX_PATTERN =
   /( (2|Sjov|USCGS|CG|SSN|Radar|Flotador|Nivel CBS|Vigicrues|OPW Station|NMCI|Unreferenced|Gro|Yuc|RJ|PR|Pq|Wash|Antarctica|Azores|Hawaii|Cape Verde))+$/;
-const ABBREVIATIONS: Record<string, string> = { Hbr: "Harbour", Is: "Island", Sta: "Station" };
+const WORD_SPELLINGS = new Map([
+  ["Bahia", "Bahía"],
+  ["Hbr", "Harbour"],
+  ["Ile", "Île"],
+  ["Iles", "Îles"],
+  ["Is", "Island"],
+  ["Riviere", "Rivière"],
+  ["Sta", "Station"],
+]);
 /** Names that identify a place only under their heading in NOAA's printed tables. */
 const GENERIC_NAME_PATTERNS = [
   /^([\d.]+ |U\.S\. |Hwy|Rt\.|Route|State Road|I-\d|A1A|Daymark|Channel Marker)/,
@@ -19,16 +27,20 @@ const GENERIC_NAME_PATTERNS = [
 const STATE_ABBREVIATION_PATTERN = /^[\w.]{1,5}\.$/;
 const MIN_PREFIX_LENGTH = 4;
 
+function applyProviderRules({ id, name }: GaugeRecord): string {
+  // These names are shuffled among the provider's gauges, but the ids are correct.
+  if (id.endsWith("-cco")) return id.split(/[/-]/)[1].split("_").map(capitalised).join(" ");
+  // "Town Islet", with the accents lost from the islet.
+  if (id.endsWith("-fmi")) return name.split(" ")[0];
+  // "ko" is Japanese for port.
+  if (id.endsWith("-jodc_pahb")) return name.replace(/ko$/, "");
+  return name.replace(SUFFIX_PATTERN, "");
+}
+
 function cleanName(record: GaugeRecord): string {
-  // The names of the cco provider are shuffled among its gauges, but its ids are correct.
-  const nameFromId = /^ticon\/(\w+)-.*-cco$/
-    .exec(record.id)?.[1]
-    .split("_")
-    .map(capitalised)
-    .join(" ");
-  const name = nameFromId ?? record.name;
-  return (isOfficial(record) ? name : name.replace(SUFFIX_PATTERN, ""))
-    .replace(/\b(Hbr|Is|Sta)$/, (abbreviation) => ABBREVIATIONS[abbreviation])
+  if (isOfficial(record) && record.country_code === "US") return record.name;
+  return applyProviderRules(record)
+    .replace(/\p{L}+/gu, (word) => WORD_SPELLINGS.get(word) ?? word)
     .replace(/ (Aux?|D[aio]|Del|Et) | D'/g, (particle) => particle.toLowerCase());
 }
 
@@ -37,11 +49,15 @@ function getAsciiKeys(name: string): string[] {
   return [name, expandDigraphs(name), name.replace(/[^ -~]/g, "")].map(toComparisonKey);
 }
 
+export function isPrimaryTownName(town: Town, name: string): boolean {
+  return [town.name, ...town.aliases].flatMap(getAsciiKeys).includes(toComparisonKey(name));
+}
+
+/** Also matches the town's names in other languages. */
 export function isTownName(town: Town, name: string): boolean {
   const key = toComparisonKey(name);
   return (
-    // The suffix "ko" is Japanese for port.
-    getAsciiKeys(town.name).some((townKey) => key === townKey || key === `${townKey}ko`) ||
+    isPrimaryTownName(town, name) ||
     town.alternateNames.some((alternate) => toComparisonKey(alternate) === key)
   );
 }
@@ -72,7 +88,7 @@ function getQualifier({ context, context_derived }: GaugeRecord): string | undef
     .join(", ");
 }
 
-/** `isAmbiguous` means that a nearby gauge has the same name in the tide database. */
+/** The display name. It gets a qualifier in parentheses if it is generic or `isAmbiguous`. */
 export function getGaugeName(
   record: GaugeRecord,
   nearbyTownNames: readonly string[],

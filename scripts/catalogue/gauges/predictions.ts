@@ -12,11 +12,15 @@ export interface TideSummary {
 /** The spring-neap period. */
 const FORTNIGHT = 14.7653 * DAY;
 const FORTNIGHT_COUNT = 25;
-/** Ranges vary with the Moon's 18.6-year nodal cycle, and are at their mean in this year. */
-const START = Date.UTC(2029, 0, 1);
+/**
+ * A neap tide, so that each fortnight contains exactly one spring tide. In this year ranges are at
+ * their mean over the Moon's 18.6-year nodal cycle.
+ */
+const START = Date.UTC(2029, 0, 9);
 const COMPARISON_SPAN: Span = { start: START + FORTNIGHT, end: START + 3 * FORTNIGHT };
 
-const MAX_HIGH_WATER_DIFFERENCE_MIN = 30;
+const DEFAULT_TOLERANCE_MIN = 30;
+const MAX_RANGE_RATIO = 2;
 
 export function summariseTides(gaugeId: string): TideSummary {
   const turns = predictTurnsAround(gaugeId, {
@@ -45,10 +49,17 @@ export function getHighWaterDifferences(gauge: TideSummary, other: TideSummary):
     });
 }
 
-/** Whether the high waters of `gauge` are close, on average, to those of `others`. */
-export function haveSimilarTides(gauge: TideSummary, others: readonly TideSummary[]): boolean {
+/** Whether `gauge` is close to `others`, on average, in both high-water time and range. */
+export function haveSimilarTides(
+  gauge: TideSummary,
+  others: readonly TideSummary[],
+  tolerance_min = DEFAULT_TOLERANCE_MIN,
+): boolean {
   // Where every gauge has almost no tide, the app says so and the times do not matter.
   if ([gauge, ...others].every(({ springRange_m }) => isAlmostTideless(springRange_m))) return true;
-  const differences = others.flatMap((other) => getHighWaterDifferences(gauge, other));
-  return mean(differences) <= MAX_HIGH_WATER_DIFFERENCE_MIN;
+  const timeDifferences = others.flatMap((other) => getHighWaterDifferences(gauge, other));
+  const rangeRatios = others
+    .map((other) => other.springRange_m / gauge.springRange_m)
+    .map((ratio) => Math.max(ratio, 1 / ratio));
+  return mean(timeDifferences) <= tolerance_min && mean(rangeRatios) <= MAX_RANGE_RATIO;
 }

@@ -1,6 +1,6 @@
 // Finds the seaward bearing by ray casting. A wrong bearing turns onshore wind into offshore, so
 // every ambiguous case gives null.
-import { positionAlong, wrapDegrees } from "@/geometry";
+import { angleBetween, positionAlong, wrapDegrees } from "@/geometry";
 import { mean } from "@/numbers";
 import { OFFSHORE_KM } from "@/station";
 import type { SeaGraph } from "./graph";
@@ -12,6 +12,16 @@ import {
   type Pixel,
 } from "./raster";
 import type { ShorePosition } from "./shore";
+
+/** The sea as seen from a point just off one shore. */
+interface View {
+  viewpoint: Pixel;
+  /** From the station. */
+  distanceKm: number;
+  /** The mean ray length, in kilometres. */
+  exposure: number;
+  bearing: number | null;
+}
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const RAY_BEARINGS = Array.from({ length: 36 }, (_, index) => index * 10);
@@ -29,6 +39,8 @@ const MIN_RELATIVE_EXPOSURE = 0.55;
 const MIN_OPEN_RAY_COUNT = 4;
 /** The mean resultant length is 1 when all open water is in one direction, and 0 on a lone rock. */
 const MIN_RESULTANT_LENGTH = 0.35;
+const OPPOSITE_SHORE_MARGIN_KM = 2;
+const MIN_OPPOSITE_ANGLE = 110;
 
 function createRay({ x, y }: Pixel, bearing: number): (distanceKm: number) => Pixel {
   const columnsPerKm = Math.sin(bearing * RADIANS_PER_DEGREE) / getPixelWidthKm(y);
@@ -49,7 +61,7 @@ function castRay(sea: SeaGraph, origin: Pixel, bearing: number): number {
   return MAX_RAY_LENGTH_KM;
 }
 
-/** A point just off each shore that a straight line from `origin` crosses, nearest first. */
+/** A point just off each shore that a straight line from `origin` crosses. */
 function findViewpoints(sea: SeaGraph, origin: Pixel, radiusKm: number): Pixel[] {
   const viewpoints: Pixel[] = [];
   for (const bearing of SEARCH_BEARINGS) {
@@ -61,7 +73,7 @@ function findViewpoints(sea: SeaGraph, origin: Pixel, radiusKm: number): Pixel[]
       if (seaStepCount === VIEWPOINT_OFFSET_STEPS) viewpoints.push(pixel);
     }
   }
-  return viewpoints.sort((a, b) => getPixelDistanceKm(origin, a) - getPixelDistanceKm(origin, b));
+  return viewpoints;
 }
 
 /** The circular mean of RAY_BEARINGS, weighted by the square root of each ray's length. */
@@ -75,21 +87,39 @@ function getMeanBearing(rayLengthsKm: readonly number[]): number | null {
   return wrapDegrees(Math.round(Math.atan2(east, north) / RADIANS_PER_DEGREE));
 }
 
+function createView(sea: SeaGraph, origin: Pixel, viewpoint: Pixel): View {
+  const rayLengthsKm = RAY_BEARINGS.map((bearing) => castRay(sea, viewpoint, bearing));
+  return {
+    viewpoint,
+    distanceKm: getPixelDistanceKm(origin, viewpoint),
+    exposure: mean(rayLengthsKm),
+    bearing: getMeanBearing(rayLengthsKm),
+  };
+}
+
+/** On a spit or barrier island, a more exposed shore can lie just behind `view`. */
+function isContradictedBy(view: View, other: View): boolean {
+  if (view.bearing === null || other.bearing === null) return false;
+  return (
+    other.exposure > view.exposure &&
+    other.distanceKm <= view.distanceKm + OPPOSITE_SHORE_MARGIN_KM &&
+    angleBetween(view.bearing, other.bearing) >= MIN_OPPOSITE_ANGLE
+  );
+}
+
 export function computeSeawardBearing(sea: SeaGraph, position: ShorePosition): number | null {
   if (!position.shore) return null;
-  const radiusKm = position.shore.distanceKm + SEARCH_MARGIN_KM;
-  const views = findViewpoints(sea, toPixel(position), radiusKm).map((viewpoint) => {
-    const rayLengthsKm = RAY_BEARINGS.map((bearing) => castRay(sea, viewpoint, bearing));
-    return { viewpoint, rayLengthsKm, exposure: mean(rayLengthsKm) };
-  });
+  const origin = toPixel(position);
+  const views = findViewpoints(sea, origin, position.shore.distanceKm + SEARCH_MARGIN_KM)
+    .map((viewpoint) => createView(sea, origin, viewpoint))
+    .sort((a, b) => a.distanceKm - b.distanceKm);
   const maxExposure = Math.max(...views.map(({ exposure }) => exposure));
   const view = views.find(({ exposure }) => exposure >= MIN_RELATIVE_EXPOSURE * maxExposure);
-  if (!view) return null;
-  const bearing = getMeanBearing(view.rayLengthsKm);
-  if (bearing === null) return null;
+  if (!view || view.bearing === null) return null;
+  if (views.some((other) => isContradictedBy(view, other))) return null;
 
   const reachesOpenWater =
-    castRay(sea, view.viewpoint, bearing) >= OFFSHORE_KM / 2 &&
-    isSea(sea, toPixel(positionAlong(position, bearing, OFFSHORE_KM)));
-  return reachesOpenWater ? bearing : null;
+    castRay(sea, view.viewpoint, view.bearing) >= OFFSHORE_KM / 2 &&
+    isSea(sea, toPixel(positionAlong(position, view.bearing, OFFSHORE_KM)));
+  return reachesOpenWater ? view.bearing : null;
 }

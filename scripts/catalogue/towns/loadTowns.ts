@@ -10,8 +10,8 @@ export interface Town extends GeoName {
   /** The name in other languages, used only to match gauges. */
   alternateNames: string[];
   population: number;
-  /** "unknown" for places that are only in cities1000, which has no feature codes. */
-  kind: "town" | "district" | "unknown";
+  /** False for a part of a city, and for a place only in cities1000, which has no feature codes. */
+  isIndependent: boolean;
 }
 
 const SAME_POINT_RADIUS_KM = 0.05;
@@ -75,7 +75,7 @@ export function loadTowns(): Town[] {
       ...entry,
       ...(matches.get(entry) ?? updateRegion(entry, newerIndex)),
       aliases: [entry.name],
-      kind: entry.featureCode === DISTRICT_FEATURE_CODE ? "district" : "town",
+      isIndependent: entry.featureCode !== DISTRICT_FEATURE_CODE,
     }));
   const matched = new Set(matches.values());
   const newerTowns = newer
@@ -85,7 +85,7 @@ export function loadTowns(): Town[] {
       aliases: [],
       alternateNames: [],
       population: CITIES1000_MIN_POPULATION,
-      kind: "unknown",
+      isIndependent: false,
     }));
   return [...olderTowns, ...newerTowns];
 }

@@ -1,4 +1,4 @@
-import { corrections } from "../corrections";
+import { assertCorrectionsMatch, corrections } from "../corrections";
 import { isTownName } from "../gauges/names";
 import type { SeaGraph } from "../sea/graph";
 import { assertOnCoastline } from "../sea/shore";
@@ -10,7 +10,7 @@ const EQUIVALENT_POPULATION = 60_000;
 const REPLACEMENT_RADIUS_KM = 25;
 
 /** Adds the places of corrections.json. Each replaces a nearby town of the same name, if any. */
-export function addPlaces(sea: SeaGraph, towns: readonly Town[]): Town[] {
+function addPlaces(sea: SeaGraph, towns: readonly Town[]): Town[] {
   const townIndex = createSpatialIndex(towns);
   const result = new Set(towns);
   for (const [label, [lat, lon]] of corrections.addedPlaces) {
@@ -35,8 +35,30 @@ export function addPlaces(sea: SeaGraph, towns: readonly Town[]): Town[] {
       aliases: replaced?.aliases ?? [],
       alternateNames: replaced?.alternateNames ?? [],
       population: Math.max(replaced?.population ?? 0, EQUIVALENT_POPULATION),
-      kind: "town",
+      isIndependent: true,
     });
   }
   return [...result];
+}
+
+function getLabel({ name, country }: Town): string {
+  return `${name}, ${country}`;
+}
+
+function correctNames(town: Town): Town {
+  const label = getLabel(town);
+  return {
+    ...town,
+    name: corrections.townNames.get(label) ?? town.name,
+    aliases: [town.name, ...town.aliases, ...(corrections.townAliases.get(label) ?? [])],
+  };
+}
+
+/** Applies the `addedPlaces`, `townNames` and `townAliases` sections of corrections.json. */
+export function correctTowns(sea: SeaGraph, towns: readonly Town[]): Town[] {
+  const allTowns = addPlaces(sea, towns);
+  const labels = allTowns.map(getLabel);
+  assertCorrectionsMatch("townNames", labels);
+  assertCorrectionsMatch("townAliases", labels);
+  return allTowns.map(correctNames);
 }
