@@ -8,6 +8,10 @@ import { once } from "@/stations/once";
 /** Longer than any name with its region and country. */
 const MAX_QUERY_LENGTH = 200;
 const MIN_FRAGMENT_LENGTH = 3;
+/** Ignored when a query has no match, so that "croyde beach" finds Croyde. */
+const GENERIC_WORDS = new Set(
+  "bay beach harbor harbour marina pier plage playa port praia the tide tides".split(" "),
+);
 
 // Lines read "| lisbon | lisboa | ", so "| lis" starts a name, " lis" starts a word and
 // "| lisbon |" is a whole name.
@@ -66,14 +70,29 @@ function* matchingRows(query: string): Generator<number> {
   if (query.length >= MIN_FRAGMENT_LENGTH) yield* unspacedNames().containing(words.join(""));
 }
 
-/** Finds stations by name, region or country, however they are typed. */
-export function searchStations(text: string, limit = 50): Station[] {
-  const query = text.length > MAX_QUERY_LENGTH ? "" : fold(text);
+function findRows(query: string, limit: number): number[] {
   if (query === "") return [];
   const rows = new Set<number>();
   for (const row of matchingRows(query)) {
     if (rows.size >= limit) break;
     rows.add(row);
   }
-  return [...rows].map(stationAt);
+  return [...rows];
+}
+
+function removeGenericWords(query: string): string {
+  return query
+    .split(" ")
+    .filter((word) => !GENERIC_WORDS.has(word))
+    .join(" ");
+}
+
+/** Finds stations by name, region or country, however they are typed. */
+export function searchStations(text: string, limit = 50): Station[] {
+  if (text.length > MAX_QUERY_LENGTH) return [];
+  const query = fold(text);
+  const rows = findRows(query, limit);
+  const fallbackQuery = removeGenericWords(query);
+  if (rows.length > 0 || fallbackQuery === query) return rows.map(stationAt);
+  return findRows(fallbackQuery, limit).map(stationAt);
 }
