@@ -41,7 +41,8 @@ export function findNearestRows(
   let south = -90;
   let north = 90;
   let maxLonDifference = 180;
-  for (let row = 0; row < lats.length; row++) {
+  const rowCount = lats.length;
+  for (let row = 0; row < rowCount; row++) {
     const rowLat = lats[row];
     if (rowLat < south || rowLat > north) continue;
     const lonDifference = Math.abs(lons[row] - lon);
