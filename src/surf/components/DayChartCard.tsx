@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from "react";
+import { memo, useCallback, useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { heightAxis } from "@/surf/chartLayout";
@@ -17,10 +17,30 @@ import { Scrubber } from "@/ui/charts/Scrubber";
 import { rowAt } from "@/ui/hourly/lines";
 import { Fill, Row } from "@/ui/Row";
 
-function noTideText({ station }: SurfView): string {
+function getTideLabel({ station, tides }: SurfView): string {
+  if (tides) return `Tide${atGauge(tides.gauge)}`;
   if (!station.gauge) return "No tide gauge near here";
   return isAlmostTideless(station.meanSpringRange_m) ? "Almost no tide here" : "Tide not loaded";
 }
+
+interface LegendProps {
+  tideLabel: string;
+  hasTide: boolean;
+}
+
+const ChartLegend = memo(function ChartLegend({ tideLabel, hasTide }: LegendProps): ReactElement {
+  return (
+    <Row wrap gap={12} style={styles.legend}>
+      <Legend tone="swell" text="Swell" />
+      <Legend tone="quiet" icon="dots-horizontal" text="Total sea" />
+      {hasTide ? (
+        <Legend tone="tide" text={tideLabel} />
+      ) : (
+        <Legend tone="quiet" icon="circle-off-outline" text={tideLabel} />
+      )}
+    </Row>
+  );
+});
 
 export function DayChartCard({ view }: { view: SurfView }): ReactElement {
   const { week, day, tides, selection } = view;
@@ -46,15 +66,7 @@ export function DayChartCard({ view }: { view: SurfView }): ReactElement {
           </Scrubber>
         </Fill>
       </Row>
-      <Row wrap gap={12} style={styles.legend}>
-        <Legend tone="swell" text="Swell" />
-        <Legend tone="quiet" icon="dots-horizontal" text="Total sea" />
-        {tides ? (
-          <Legend tone="tide" text={`Tide${atGauge(tides.gauge)}`} />
-        ) : (
-          <Legend tone="quiet" icon="circle-off-outline" text={noTideText(view)} />
-        )}
-      </Row>
+      <ChartLegend tideLabel={getTideLabel(view)} hasTide={tides !== null} />
     </Card>
   );
 }

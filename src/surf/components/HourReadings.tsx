@@ -1,30 +1,22 @@
-import type { ReactElement } from "react";
-import { G, Path, Rect } from "react-native-svg";
+import { Fragment, type ReactElement } from "react";
+import { Path } from "react-native-svg";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { LANES } from "@/surf/chartLayout";
+import { buildArrowPath, buildPillPath, mergePathsByTone, PILL_WIDTH } from "@/surf/chartPaths";
 import { trainTone } from "@/surf/seaText";
 import type { SurfDay } from "@/surf/surfWeek";
 import { windTone } from "@/surf/windText";
 import { timeAt } from "@/time";
 import { ChartText } from "@/ui/charts/ChartText";
-import type { Point, Scale } from "@/ui/charts/scale";
+import type { Scale } from "@/ui/charts/scale";
 import { AXIS_HOURS } from "@/ui/charts/TimeAxis";
-import { arrowRotation } from "@/ui/FlowArrow";
 import { rowAt } from "@/ui/hourly/lines";
 import { tint } from "@/ui/theme";
 import { useTheme } from "@/ui/useTheme";
 
-const FEWER_HOURS = [4, 8, 12, 16, 20];
-const READING_WIDTH = 34;
-const ARROW = "M0 -5.5L4 5L0 2.8L-4 5Z";
-const ARROW_X = -9;
-const VALUE_X = 6.5;
-
-function Arrow({ x, y, from, fill }: Point & { from: number; fill: string }): ReactElement {
-  return (
-    <Path d={ARROW} fill={fill} transform={`translate(${x} ${y}) rotate(${arrowRotation(from)})`} />
-  );
-}
+const NARROW_AXIS_HOURS = [4, 8, 12, 16, 20];
+const ARROW_OFFSET_X = -9;
+const VALUE_OFFSET = { x: 6.5, y: 4 };
 
 interface Props {
   day: SurfDay;
@@ -34,53 +26,63 @@ interface Props {
 }
 
 /** Every few hours: the swell's direction and period, the wind, and the hour itself. */
-export function HourReadings({ day, x, axisY }: Props): ReactElement[] {
+export function HourReadings({ day, x, axisY }: Props): ReactElement {
   const { colours } = useTheme();
   const format = useFormat();
-  const { period, wind: lane } = LANES;
-  const windY = (lane.top + lane.bottom) / 2;
+  const periodY = LANES.period.middle;
+  const windY = (LANES.wind.top + LANES.wind.bottom) / 2;
 
-  return (x(day.end) / 8 > READING_WIDTH ? AXIS_HOURS : FEWER_HOURS).map((clockHour) => {
+  const clockHours = x(day.end) / 8 > PILL_WIDTH ? AXIS_HOURS : NARROW_AXIS_HOURS;
+  const columns = clockHours.map((clockHour) => {
     const time = timeAt(day.date, clockHour, day.zone);
     const { sea, wind } = rowAt(day.hours, time);
-    const train = sea?.train;
-    const tone = windTone(wind);
-    return (
-      <G key={clockHour} transform={`translate(${x(time)} 0)`}>
-        {train && (
-          <Arrow
-            x={ARROW_X}
-            y={period.middle}
-            from={train.dir_deg}
-            fill={colours[trainTone(train)]}
-          />
-        )}
-        <ChartText x={train ? VALUE_X : 0} y={period.middle + 4} tone="text" weight="semibold">
-          {format.period.number(train?.period_s ?? null)}
-        </ChartText>
-        <Rect
-          x={-READING_WIDTH / 2}
-          y={lane.top}
-          width={READING_WIDTH}
-          height={lane.bottom - lane.top}
-          rx={7}
-          fill={tint(colours[tone])}
-        />
-        {wind.from_deg !== null && (
-          <Arrow x={ARROW_X} y={windY} from={wind.from_deg} fill={colours[tone]} />
-        )}
-        <ChartText
-          x={wind.from_deg === null ? 0 : VALUE_X}
-          y={windY + 4}
-          tone={tone}
-          weight="semibold"
-        >
-          {format.speed.number(wind.kph)}
-        </ChartText>
-        <ChartText x={0} y={axisY}>
-          {format.hour(clockHour)}
-        </ChartText>
-      </G>
-    );
+    return { clockHour, centreX: x(time), train: sea?.train, wind };
   });
+
+  const pills = [];
+  const arrows = [];
+  for (const { centreX, train, wind } of columns) {
+    const arrowX = centreX + ARROW_OFFSET_X;
+    pills.push({ tone: windTone(wind), path: buildPillPath(centreX, LANES.wind) });
+    if (train) {
+      arrows.push({ tone: trainTone(train), path: buildArrowPath(arrowX, periodY, train.dir_deg) });
+    }
+    if (wind.from_deg !== null) {
+      arrows.push({ tone: windTone(wind), path: buildArrowPath(arrowX, windY, wind.from_deg) });
+    }
+  }
+
+  return (
+    <>
+      {mergePathsByTone(pills).map(({ tone, path }) => (
+        <Path key={tone} d={path} fill={tint(colours[tone])} />
+      ))}
+      {mergePathsByTone(arrows).map(({ tone, path }) => (
+        <Path key={tone} d={path} fill={colours[tone]} />
+      ))}
+      {columns.map(({ clockHour, centreX, train, wind }) => (
+        <Fragment key={clockHour}>
+          <ChartText
+            x={train ? centreX + VALUE_OFFSET.x : centreX}
+            y={periodY + VALUE_OFFSET.y}
+            tone="text"
+            weight="semibold"
+          >
+            {format.period.number(train?.period_s ?? null)}
+          </ChartText>
+          <ChartText
+            x={wind.from_deg === null ? centreX : centreX + VALUE_OFFSET.x}
+            y={windY + VALUE_OFFSET.y}
+            tone={windTone(wind)}
+            weight="semibold"
+          >
+            {format.speed.number(wind.kph)}
+          </ChartText>
+          <ChartText x={centreX} y={axisY}>
+            {format.hour(clockHour)}
+          </ChartText>
+        </Fragment>
+      ))}
+    </>
+  );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { daysBetween } from "@/dates";
 import { relativeDay, weekdayName } from "@/dateText";
@@ -25,7 +25,7 @@ function getTitle(summaries: readonly DaySummary[], today: string): string {
   return `Best day: ${isNextWeek ? `next ${weekdayName(bestDate)}` : relativeDay(bestDate, today)}`;
 }
 
-export function WeekHeading({ summaries, today }: Props): ReactElement {
+export const WeekHeading = memo(function WeekHeading({ summaries, today }: Props): ReactElement {
   const { symbol } = useFormat().height;
   const hasBestDay = summaries.some(({ isBest }) => isBest);
   const hasSwell = summaries.some(({ sea }) => sea?.shows === "swell");
@@ -49,7 +49,7 @@ export function WeekHeading({ summaries, today }: Props): ReactElement {
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 6 },
