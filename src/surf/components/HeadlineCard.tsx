@@ -24,7 +24,7 @@ const TREND_ICONS = {
 } as const;
 /** Of the longest row beside the dial, at the default text size. */
 const TEXT_WIDTH = { narrow: 194, regular: 220 };
-const DIAL_SIZE = { min: 66, max: 104, stacked: 120 };
+const DIAL_SIZE = { min: 66, max: 100, stacked: 120 };
 
 function HeadlineText({ view }: { view: SurfView }): ReactElement {
   const format = useFormat();
@@ -83,6 +83,6 @@ export function HeadlineCard({ view }: { view: SurfView }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 12 },
-  dialBeside: { position: "absolute", top: 12, bottom: 44, right: 14, justifyContent: "center" },
+  dialBeside: { position: "absolute", top: 6, bottom: 42, right: 14, justifyContent: "center" },
   dialBelow: { alignItems: "center", marginTop: 8 },
 });

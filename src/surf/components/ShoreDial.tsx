@@ -50,40 +50,42 @@ export function ShoreDial({ view, size }: Props): ReactElement {
       : `This shore faces ${compassPoint(seaward)}`;
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      style={[styles.dial, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}
-    >
-      {train && (
-        <Rotation bearing={train.dir_deg}>
-          <Crests tone={trainTone(train)} />
-        </Rotation>
-      )}
-      {seaward !== null && (
-        <Rotation testID="dial-land" bearing={seaward}>
-          <Land />
-        </Rotation>
-      )}
+    <View accessible role="img" aria-label={summary} style={styles.dial}>
       <Text variant="axis" weight="semibold" tone="quiet">
         N
       </Text>
-      {train && (
-        <Rotation testID="dial-swell" bearing={train.dir_deg}>
-          <SwellArrow tone={trainTone(train)} />
-        </Rotation>
-      )}
-      {wind.from_deg !== null && (
-        <Rotation
-          bearing={wind.from_deg}
-          offset={train ? size * getWindOffset(wind.from_deg, train.dir_deg) : 0}
-        >
-          <WindArrow tone={windTone(wind)} />
-        </Rotation>
-      )}
+      <View
+        style={[
+          styles.face,
+          { width: size, height: size, borderRadius: size / 2, backgroundColor },
+        ]}
+      >
+        {train && (
+          <Rotation bearing={train.dir_deg}>
+            <Crests tone={trainTone(train)} />
+          </Rotation>
+        )}
+        {seaward !== null && (
+          <Rotation testID="dial-land" bearing={seaward}>
+            <Land />
+          </Rotation>
+        )}
+        {train && (
+          <Rotation testID="dial-swell" bearing={train.dir_deg}>
+            <SwellArrow tone={trainTone(train)} />
+          </Rotation>
+        )}
+        {wind.from_deg !== null && (
+          <Rotation
+            bearing={wind.from_deg}
+            offset={train ? size * getWindOffset(wind.from_deg, train.dir_deg) : 0}
+          >
+            <WindArrow tone={windTone(wind)} />
+          </Rotation>
+        )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ dial: { alignItems: "center", overflow: "hidden" } });
+const styles = StyleSheet.create({ dial: { alignItems: "center" }, face: { overflow: "hidden" } });
