@@ -69,7 +69,7 @@ export function ChartCursor({ view, y }: { view: SurfView; y: Scale }): ReactEle
 const useSheet = themedSheet(({ colours }) => ({
   cursor: { position: "absolute", top: 0, pointerEvents: "none" },
   line: { position: "absolute", left: -1, width: 2, backgroundColor: colours.text },
-  seaLine: { height: LANES.sea.bottom },
+  seaLine: { top: LANES.sea.top, height: LANES.sea.bottom - LANES.sea.top },
   tideLine: { top: LANES.tide.top, height: LANES.tide.bottom - LANES.tide.top },
   dot: {
     position: "absolute",
