@@ -45,10 +45,11 @@ export function findNearestRows(
   for (let row = 0; row < rowCount; row++) {
     const rowLat = lats[row];
     if (rowLat < south || rowLat > north) continue;
-    const lonDifference = Math.abs(lons[row] - lon);
+    const rowLon = lons[row];
+    const lonDifference = rowLon > lon ? rowLon - lon : lon - rowLon;
     if (lonDifference > maxLonDifference && 360 - lonDifference > maxLonDifference) continue;
 
-    const arc = getArcDegrees(origin, rowLat, lons[row]);
+    const arc = getArcDegrees(origin, rowLat, rowLon);
     let index = nearest.length;
     while (index > 0 && nearest[index - 1].arc > arc) index--;
     if (index >= count) continue;

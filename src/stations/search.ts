@@ -1,6 +1,6 @@
 import packed from "@/assets/data/stations.json";
 import type { Station } from "@/station";
-import { stationAt } from "@/stations/catalogue";
+import { stationAt, stationCount } from "@/stations/catalogue";
 import { fold } from "@/stations/fold";
 import { indexLines, type LineIndex } from "@/stations/lineIndex";
 import { once } from "@/stations/once";
@@ -8,6 +8,8 @@ import { once } from "@/stations/once";
 /** Longer than any name with its region and country. */
 const MAX_QUERY_LENGTH = 200;
 const MIN_FRAGMENT_LENGTH = 3;
+/** A word's frequency is estimated from one row in this many. */
+const SAMPLE_INTERVAL = 100;
 /** Ignored when a query has no match, so that "croyde beach" finds Croyde. */
 const GENERIC_WORDS = new Set(
   "bay beach harbor harbour marina pier plage playa port praia the tide tides".split(" "),
@@ -20,60 +22,85 @@ function indexKeys(keys: string, lineEnd: string): LineIndex {
   return indexLines(`| ${spaced}${lineEnd}`);
 }
 
-const names = once(() => indexKeys(packed.searchKeys, " |"));
-const areas = once(() => indexKeys(packed.areaKeys, " "));
-const unspacedNames = once(() => indexLines(packed.searchKeys.split(" ").join("")));
+const getNameIndex = once(() => indexKeys(packed.searchKeys, " |"));
+const getAreaIndex = once(() => indexKeys(packed.areaKeys, " "));
+const getUnspacedNameIndex = once(() => indexLines(packed.searchKeys.split(" ").join("")));
 
-const areaLine = (row: number): string => areas().lines[packed.areaIndexes[row]];
+const getAreaLine = (row: number): string => getAreaIndex().lines[packed.areaIndexes[row]];
 
-function* rowsInAreas(needle: string): Generator<number> {
-  const wanted = new Uint8Array(areas().lines.length);
-  for (const area of areas().containing(needle)) wanted[area] = 1;
-  if (!wanted.includes(1)) return;
-  const { areaIndexes } = packed;
-  for (let row = 0; row < areaIndexes.length; row++) if (wanted[areaIndexes[row]]) yield row;
+const getRowsByArea = once(() => {
+  const rowsByArea = getAreaIndex().lines.map((): number[] => []);
+  packed.areaIndexes.forEach((area, row) => rowsByArea[area].push(row));
+  return rowsByArea;
+});
+
+function* matchAreas(needle: string): Generator<number> {
+  const rows = [...getAreaIndex().containing(needle)].flatMap((area) => getRowsByArea()[area]);
+  yield* new Uint32Array(rows).sort();
 }
 
-function* namedIn(name: string[], areaWords: string[]): Generator<number> {
-  for (const row of names().containing(`| ${name.join(" ")} |`)) {
-    if (areaWords.every((word) => areaLine(row).includes(` ${word} `))) yield row;
+function* matchNameInArea(nameWords: string[], areaWords: string[]): Generator<number> {
+  const needles = areaWords.map((word) => ` ${word} `);
+  // The area index is a quarter the size of the name index, so it is the cheaper one to rule out.
+  if (needles.some((needle) => getAreaIndex().containing(needle).next().done)) return;
+  for (const row of getNameIndex().containing(`| ${nameWords.join(" ")} |`)) {
+    if (needles.every((needle) => getAreaLine(row).includes(needle))) yield row;
   }
 }
 
 /** "portsmouth uk" and "uk portsmouth". */
-function* nameBesideArea(words: string[]): Generator<number> {
-  for (let cut = words.length - 1; cut > 0; cut--) {
-    yield* namedIn(words.slice(0, cut), words.slice(cut));
-    yield* namedIn(words.slice(-cut), words.slice(0, -cut));
+function* matchNameWithArea(words: string[]): Generator<number> {
+  for (let splitIndex = words.length - 1; splitIndex > 0; splitIndex--) {
+    yield* matchNameInArea(words.slice(0, splitIndex), words.slice(splitIndex));
+    yield* matchNameInArea(words.slice(-splitIndex), words.slice(0, -splitIndex));
   }
 }
 
+function rowContains(row: number, needle: string): boolean {
+  return getNameIndex().lines[row].includes(needle) || getAreaLine(row).includes(needle);
+}
+
+function countSampleMatches(needle: string): number {
+  let matchCount = 0;
+  for (let row = 0; row < stationCount(); row += SAMPLE_INTERVAL) {
+    if (rowContains(row, needle)) matchCount++;
+  }
+  return matchCount;
+}
+
+/** Rarest first, so that the fewest rows are visited. */
+function sortBySelectivity(needles: string[]): string[] {
+  return needles
+    .map((needle) => ({ needle, matchCount: countSampleMatches(needle) }))
+    .sort((a, b) => a.matchCount - b.matchCount || b.needle.length - a.needle.length)
+    .map(({ needle }) => needle);
+}
+
 /** Each word starts a word of the name or of the area, in any order. */
-function* everyWord(words: string[]): Generator<number> {
-  const needles = words.map((word) => ` ${word}`).sort((a, b) => b.length - a.length);
-  for (const rows of [names().containing(needles[0]), rowsInAreas(needles[0])]) {
+function* matchWordPrefixes(words: string[]): Generator<number> {
+  const [rarest, ...others] = sortBySelectivity(words.map((word) => ` ${word}`));
+  for (const rows of [getNameIndex().containing(rarest), matchAreas(rarest)]) {
     for (const row of rows) {
-      const [name, area] = [names().lines[row], areaLine(row)];
-      if (needles.every((needle) => name.includes(needle) || area.includes(needle))) yield row;
+      if (others.every((needle) => rowContains(row, needle))) yield row;
     }
   }
 }
 
-/** Best match first. Rows are in order of fame, so each kind of match needs no sorting. */
-function* matchingRows(query: string): Generator<number> {
+/** Best match first. Rows are sorted by prominence, so each kind of match needs no sorting. */
+function* matchRows(query: string): Generator<number> {
   const words = query.split(" ");
-  yield* names().containing(`| ${query} |`);
-  yield* rowsInAreas(`| ${query} |`);
-  yield* nameBesideArea(words);
-  yield* names().containing(`| ${query}`);
-  yield* everyWord(words);
-  if (query.length >= MIN_FRAGMENT_LENGTH) yield* unspacedNames().containing(words.join(""));
+  yield* getNameIndex().containing(`| ${query} |`);
+  yield* matchAreas(`| ${query} |`);
+  yield* matchNameWithArea(words);
+  yield* getNameIndex().containing(`| ${query}`);
+  yield* matchWordPrefixes(words);
+  if (query.length >= MIN_FRAGMENT_LENGTH) yield* getUnspacedNameIndex().containing(words.join(""));
 }
 
 function findRows(query: string, limit: number): number[] {
   if (query === "") return [];
   const rows = new Set<number>();
-  for (const row of matchingRows(query)) {
+  for (const row of matchRows(query)) {
     if (rows.size >= limit) break;
     rows.add(row);
   }
