@@ -23,7 +23,7 @@ Every time is the station's local time. When that differs from your phone's, its
 
 ## Favourites
 
-Tap the star to save a station, up to 50 of them. On the Favourites screen, drag the handle to reorder, or swipe left to remove.
+Tap the star to save a station, up to 50 of them. On the Favourites screen, hold a card to drag it, or swipe left to remove it.
 `,
   },
   {
