@@ -1,4 +1,4 @@
-import { NAVIGATION_NOTICE } from "@/help/aboutSections";
+import { GAUGE_ACCURACY, NAVIGATION_NOTICE } from "@/help/aboutSections";
 import type { HelpTopic } from "@/help/helpTopics";
 
 export const GENERAL_TOPICS: readonly HelpTopic[] = [
@@ -13,7 +13,9 @@ Search by place, region or country, tap **Near me**, or use the map. Add a regio
 
 A station is either a tide gauge or a coastal place. A place shows the tides of the nearest gauge by water, and names it: "Tides at Cascais, 40 km away".
 
-Those are the gauge's own times and heights. The further away it is, the more your beach can differ: often by 10 to 30 minutes, and sometimes by over an hour, above all in estuaries and behind islands.
+Those are the gauge's own times and heights. ${GAUGE_ACCURACY.trim()}
+
+On a barrier island, check whether the gauge named under the curve is on the ocean or the lagoon side.
 
 A place with no reliable gauge shows no tides. Its other tabs still work.
 
