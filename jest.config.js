@@ -5,9 +5,6 @@ const ESM_PACKAGES = [
   "standard-navigation",
   "p-limit",
   "yocto-queue",
-  "(geo)?kdbush",
-  "tinyqueue",
-  "flatqueue",
 ];
 
 const project = (platform, testMatch) => ({
