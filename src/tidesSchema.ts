@@ -32,7 +32,6 @@ export const tidesReplySchema = z.object({
 
 export type Gauge = z.infer<typeof gaugeSchema>;
 export type TideEvent = z.infer<typeof tideEventSchema>;
-export type TideDay = z.infer<typeof tideDaySchema>;
 export type TidesReply = z.infer<typeof tidesReplySchema>;
 
 /** A high or low water as calculations hold it, with the time in epoch milliseconds. */

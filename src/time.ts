@@ -24,10 +24,6 @@ function zoneRules(zone: string): moment.MomentZone {
   return rules;
 }
 
-export function isKnownZone(zone: string): boolean {
-  return moment.tz.zone(zone) !== null;
-}
-
 /** Minutes east of UTC. */
 export function offsetMinutes(time: number, zone: string): number {
   return 0 - zoneRules(zone).utcOffset(time);

@@ -43,7 +43,3 @@ export function seaHourAt(forecast: Forecast, time: number): SeaHour {
 export function hoursIn(forecast: Forecast, span: Span): Hour[] {
   return wholeHoursIn(span).map((time) => hourAt(forecast, time));
 }
-
-export function seaHoursIn(forecast: Forecast, span: Span): SeaHour[] {
-  return wholeHoursIn(span).map((time) => seaHourAt(forecast, time));
-}

@@ -1,4 +1,4 @@
-import { hourAt, hoursIn, seaHourAt, seaHoursIn } from "@/forecast/hours";
+import { hourAt, hoursIn, seaHourAt } from "@/forecast/hours";
 import { UNKNOWN_HOUR, UNKNOWN_WEATHER } from "@/forecastSchema";
 import { calendarDay, HOUR, MINUTE } from "@/time";
 import { NOW, testForecast, testStation } from "../support/replies";
@@ -20,7 +20,7 @@ test("hours beyond either end of the forecast are there, and unknown", () => {
     ...forecast.hourly,
     { ...UNKNOWN_HOUR, time: beyond },
   ]);
-  expect(seaHoursIn(forecast, span).at(-1)).toEqual({ ...UNKNOWN_WEATHER, time: beyond });
+  expect(seaHourAt(forecast, beyond)).toEqual({ ...UNKNOWN_WEATHER, time: beyond });
 });
 
 test.each([

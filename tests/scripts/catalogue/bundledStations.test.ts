@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { readFileSync, statSync } from "node:fs";
 import { test } from "node:test";
+import moment from "moment-timezone";
 import { stationsById } from "@neaps/tide-database";
 import { countries } from "countries-list";
 import moment from "moment-timezone";
@@ -9,7 +10,6 @@ import { angleBetween, distanceKm } from "@/geometry";
 import { mean } from "@/numbers";
 import { allStations, findStation } from "@/stations/catalogue";
 import { placeText } from "@/stations/placeText";
-import { isKnownZone } from "@/time";
 import { corrections } from "../../../scripts/catalogue/corrections";
 import { loadGaugeRecords } from "../../../scripts/catalogue/gauges/records";
 import { stationTides } from "../../../server/tides/stationTides";
@@ -62,7 +62,7 @@ test("countries are ISO 3166-1 codes", () => {
 });
 
 test("time zones are civil zones known to the app", () => {
-  assertEvery(stations, ({ timezone }) => isKnownZone(timezone) && !timezone.startsWith("Etc/"));
+  assertEvery(stations, ({ timezone }) => moment.tz.zone(timezone) !== null && !timezone.startsWith("Etc/"));
 });
 
 test("time zones belong to the station's country, except in leased, autonomous or disputed territory", () => {
