@@ -37,3 +37,19 @@ test("Back leaves the station in one step after following an Info screen's link"
   await clickByName(page, "Back");
   await waitForText(page, "No saved stations");
 });
+
+test("prefetching the other tabs adds no step to Back", async () => {
+  const page = await app.open(getTabPath("brest"));
+  await page.getByText("Best moments").waitFor({ state: "attached" });
+  await clickByName(page, "Back");
+  await waitForText(page, "No saved stations");
+});
+
+test("a prefetched tab opens on a date that was selected after the prefetch", async () => {
+  const page = await app.open(getTabPath("brest"));
+  await page.getByText("Best moments").waitFor({ state: "attached" });
+  await clickByName(page, "choose a date");
+  await clickByName(page, "Sat 9 Jan", "radio");
+  await clickByName(page, "Tides", "tab");
+  await waitForText(page, /at midday, about/);
+});

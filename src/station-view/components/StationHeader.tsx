@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Station } from "@/station";
 import { DatePicker } from "@/station-view/components/DatePicker";
 import { IndexButton } from "@/station-view/components/IndexButton";
 import { StarButton } from "@/station-view/components/StarButton";
-import { useOpenStation } from "@/stations/hooks/useOpenStation";
 import { placeText } from "@/stations/placeText";
 import { BackButton } from "@/ui/BackButton";
 import { Fill, Row } from "@/ui/Row";
@@ -12,12 +12,16 @@ import { Text } from "@/ui/Text";
 import { GUTTER } from "@/ui/theme";
 import { useColumn } from "@/ui/useColumn";
 
-export const StationHeader = memo(function StationHeader({
-  withMonths,
-}: {
+interface Props {
+  station: Station;
   withMonths: boolean;
-}): ReactElement {
-  const { station } = useOpenStation();
+}
+
+/** Takes `station` as a prop, so that a date change re-renders only the date picker. */
+export const StationHeader = memo(function StationHeader({
+  station,
+  withMonths,
+}: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const { narrow } = useColumn();
   const datePicker = <DatePicker withMonths={withMonths} />;

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { StationHeader } from "@/station-view/components/StationHeader";
 import { TabScreen } from "@/station-view/components/TabScreen";
 import { STATION_TABS, stationTab } from "@/station-view/stationTabs";
+import { useOpenStation } from "@/stations/hooks/useOpenStation";
 import { Fill } from "@/ui/Row";
 import { TabBar } from "@/ui/TabBar";
 
@@ -21,9 +22,13 @@ function renderBar({ state, navigation }: BottomTabBarProps): ReactElement {
 }
 
 function OpenTabHeader(): ReactElement {
+  const { station } = useOpenStation();
   const segments: string[] = useSegments();
   return (
-    <StationHeader withMonths={stationTab(segments[segments.length - 1]).hasMonthTable === true} />
+    <StationHeader
+      station={station}
+      withMonths={stationTab(segments[segments.length - 1]).hasMonthTable === true}
+    />
   );
 }
 

@@ -4,6 +4,7 @@ import { longDate } from "@/dateText";
 import { SourceBanner } from "@/forecast/components/SourceBanner";
 import { StatusBanner } from "@/summary/components/StatusBanner";
 import { SummaryTile } from "@/summary/components/SummaryTile";
+import { usePrefetchTabs } from "@/summary/hooks/usePrefetchTabs";
 import { useSummary } from "@/summary/hooks/useSummary";
 import { MEASURES } from "@/summary/measures";
 import { Banner } from "@/ui/Banner";
@@ -17,6 +18,7 @@ export function SummaryTab(): ReactElement {
   const summary = useSummary();
   const { narrow, stacked } = useColumn();
   const { forecast, tides, day, isToday } = summary;
+  usePrefetchTabs(summary.station.id, forecast.state !== "loading" && tides.state !== "loading");
 
   const sections = SECTION_TITLES.map((title) => {
     const measures = MEASURES.filter(({ section }) => section === title);
