@@ -5,6 +5,14 @@ import { dateAt, DAY, HOUR } from "@/time";
 
 export const SOURCE_LABELS = { weather: "Weather", waves: "Waves", air: "Air quality" };
 
+/** A short reason for a missing value, by the status of its source. */
+export const MISSING_VALUE_REASONS: Record<Source["status"], string> = {
+  ok: "No forecast for this hour",
+  "not imported": "No model on the server yet",
+  "outside the grid": "Outside the forecast area",
+  "no sea node": "No open sea near here",
+};
+
 /** Models run every 6 to 12 hours, so a day without one means that imports have stopped. */
 const OLD_RUN = DAY;
 

@@ -1,4 +1,3 @@
-import type { Loaded } from "@/forecast/loaded";
 import type { Sources } from "@/forecastSchema";
 import { EXPLANATIONS } from "@/summary/explanations";
 import {
@@ -144,9 +143,3 @@ export const MEASURES: readonly Measure[] = [
     explanation: EXPLANATIONS.airQuality,
   },
 ];
-
-/** The request that `measure` depends on, or null when it is computed on the device. */
-export function getLoadedData(measure: Measure, summary: Summary): Loaded<unknown> | null {
-  if (measure.dataSource === "device") return null;
-  return measure.dataSource === "tides" ? summary.tides : summary.forecast;
-}

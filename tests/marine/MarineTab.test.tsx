@@ -10,7 +10,7 @@ test("a table row combines the offshore weather with the waves and water tempera
   );
 });
 
-test("a station without a wave forecast has a note that says so", async () => {
+test("a station without a wave forecast has a note with the reason", async () => {
   await renderTab("marine", { sources: { waves: { status: "no sea node", runs: [] } } });
-  expect(screen.getByText("Waves: no forecast for this station.")).toBeVisible();
+  expect(screen.getByText("Waves: no open sea near here.")).toBeVisible();
 });

@@ -30,6 +30,14 @@ test("a storm with no swell shows the total sea", async () => {
   expect(screen.getByLabelText(/^Total sea, 5.0 m/)).toBeVisible();
 });
 
+test("a tile without a value gives the reason", async () => {
+  await renderTab("", {
+    hour: { aqi: null },
+    sources: { air: { status: "not imported", runs: [] } },
+  });
+  expect(screen.getByLabelText("Air quality, no value, No model on the server yet")).toBeVisible();
+});
+
 test("the next tide names a gauge that is over 10 km away", async () => {
   const services = createFakeServices();
   const gauge = { id: "test/cascais", name: "Cascais", distance_km: 40 };

@@ -8,7 +8,8 @@ import { SourceBanner } from "@/forecast/components/SourceBanner";
 import { SourceNote } from "@/forecast/components/SourceNote";
 import { useForecast } from "@/forecast/hooks/useForecast";
 import type { Forecast } from "@/forecast/hours";
-import { SOURCE_LABELS } from "@/forecast/sources";
+import { MISSING_VALUE_REASONS, SOURCE_LABELS } from "@/forecast/sources";
+import type { Sources } from "@/forecastSchema";
 import { useOpenStation } from "@/stations/hooks/useOpenStation";
 import { Footnote } from "@/ui/Footnote";
 import { SectionedScroll } from "@/ui/sections/SectionedScroll";
@@ -40,13 +41,15 @@ export function ForecastTab(props: Props): ReactElement {
   }
 
   const { sources } = loaded.data;
+  const sourceKinds: (keyof Sources)[] = secondarySource
+    ? ["weather", secondarySource]
+    : ["weather"];
+  const missingKinds = sourceKinds.filter((kind) => sources[kind].status !== "ok");
   const sections = buildSections(loaded.data);
   const top = (
     <>
       <LoadBanner loaded={loaded} />
-      <SourceBanner
-        sources={secondarySource ? [sources.weather, sources[secondarySource]] : [sources.weather]}
-      />
+      <SourceBanner sources={sourceKinds.map((kind) => sources[kind])} />
       {controls}
       {sections.length === 0 && <NoForecast kind="weather" source={sources.weather} />}
     </>
@@ -61,9 +64,11 @@ export function ForecastTab(props: Props): ReactElement {
       {secondarySource && (
         <SourceNote subject={SOURCE_LABELS[secondarySource]} source={sources[secondarySource]} />
       )}
-      {secondarySource && sources[secondarySource].status !== "ok" && (
-        <Footnote>{SOURCE_LABELS[secondarySource]}: no forecast for this station.</Footnote>
-      )}
+      {missingKinds.map((kind) => (
+        <Footnote key={kind}>
+          {SOURCE_LABELS[kind]}: {MISSING_VALUE_REASONS[sources[kind].status].toLowerCase()}.
+        </Footnote>
+      ))}
     </View>
   );
   if (sections.length > 0) sections.push({ title: "Source", content: sourceNotes });

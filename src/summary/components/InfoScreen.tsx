@@ -4,24 +4,18 @@ import { View } from "react-native";
 import { longDate } from "@/dateText";
 import { SourceBanner } from "@/forecast/components/SourceBanner";
 import { SourceNote } from "@/forecast/components/SourceNote";
-import type { Source } from "@/forecastSchema";
 import { stationPath } from "@/stations/stationPath";
 import { ReadingView } from "@/summary/components/ReadingView";
 import { StatusBanner } from "@/summary/components/StatusBanner";
-import { useSummary, type Summary } from "@/summary/hooks/useSummary";
-import { getLoadedData, MEASURES, type Measure } from "@/summary/measures";
-import { DASH } from "@/text";
+import { evaluateMeasure } from "@/summary/evaluateMeasure";
+import { useSummary } from "@/summary/hooks/useSummary";
+import { MEASURES } from "@/summary/measures";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { PageNotFound } from "@/ui/PageNotFound";
 import { Page } from "@/ui/Page";
 import { RichText } from "@/ui/RichText";
 import { Text } from "@/ui/Text";
-
-function getModelSource({ dataSource }: Measure, { forecast }: Summary): Source | undefined {
-  if (dataSource === "device" || dataSource === "tides") return undefined;
-  return forecast.data?.sources[dataSource];
-}
 
 export function InfoScreen(): ReactElement {
   const params = useLocalSearchParams<{ measure: string }>();
@@ -30,14 +24,12 @@ export function InfoScreen(): ReactElement {
   if (!measure) return <PageNotFound />;
 
   const { station, day, isToday } = summary;
-  const reading = measure.getReading(summary);
-  const loaded = getLoadedData(measure, summary);
-  const source = getModelSource(measure, summary);
+  const { reading, request, source } = evaluateMeasure(measure, summary);
   const timeLabel = isToday ? "now" : `midday on ${longDate(day.date)}`;
 
   return (
     <Page title={reading.title ?? measure.title}>
-      {loaded && <StatusBanner requests={[loaded]} />}
+      {request && <StatusBanner requests={[request]} />}
       {source && <SourceBanner sources={[source]} />}
       <Card>
         <View accessible testID="info-value">
@@ -45,9 +37,6 @@ export function InfoScreen(): ReactElement {
             {station.name}, {source ? timeLabel : longDate(day.date)}
           </Text>
           <ReadingView reading={reading} tone={measure.tone} />
-          {source && reading.value === DASH && (
-            <Text tone="quiet">The forecast has no value for this place and hour.</Text>
-          )}
         </View>
       </Card>
       <Card title="What it means">
@@ -58,7 +47,8 @@ export function InfoScreen(): ReactElement {
         label={`Open ${measure.tab.title}`}
         onPress={() => router.dismissTo(stationPath(station.id, measure.tab.name))}
       />
-      {source && <SourceNote subject="Source" source={source} />}
+      {/* `distance_km` is omitted because water temperature is sampled at a different node. */}
+      {source && <SourceNote subject="Source" source={{ ...source, distance_km: null }} />}
     </Page>
   );
 }

@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { stationPath } from "@/stations/stationPath";
 import { ReadingView } from "@/summary/components/ReadingView";
+import { evaluateMeasure } from "@/summary/evaluateMeasure";
 import type { Summary } from "@/summary/hooks/useSummary";
-import { getLoadedData, type Measure } from "@/summary/measures";
+import type { Measure } from "@/summary/measures";
 import { DASH } from "@/text";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
@@ -21,9 +22,9 @@ interface Props {
 
 export function SummaryTile({ measure, summary, compact }: Props): ReactElement {
   const styles = useSheet();
-  const reading = measure.getReading(summary);
+  const { reading, request } = evaluateMeasure(measure, summary);
   const title = reading.title ?? measure.title;
-  const isLoading = getLoadedData(measure, summary)?.state === "loading";
+  const isLoading = request?.state === "loading";
   const spokenValue =
     reading.value === DASH ? "no value" : `${reading.value} ${reading.suffix ?? ""}`.trim();
 

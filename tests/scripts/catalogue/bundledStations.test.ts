@@ -62,7 +62,10 @@ test("countries are ISO 3166-1 codes", () => {
 });
 
 test("time zones are civil zones known to the app", () => {
-  assertEvery(stations, ({ timezone }) => moment.tz.zone(timezone) !== null && !timezone.startsWith("Etc/"));
+  assertEvery(
+    stations,
+    ({ timezone }) => moment.tz.zone(timezone) !== null && !timezone.startsWith("Etc/"),
+  );
 });
 
 test("time zones belong to the station's country, except in leased, autonomous or disputed territory", () => {
