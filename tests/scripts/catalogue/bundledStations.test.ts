@@ -2,7 +2,6 @@
 import assert from "node:assert/strict";
 import { readFileSync, statSync } from "node:fs";
 import { test } from "node:test";
-import moment from "moment-timezone";
 import { stationsById } from "@neaps/tide-database";
 import { countries } from "countries-list";
 import moment from "moment-timezone";
