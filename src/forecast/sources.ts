@@ -8,7 +8,7 @@ export const SOURCE_LABELS = { weather: "Weather", waves: "Waves", air: "Air qua
 /** A short reason for a missing value, by the status of its source. */
 export const MISSING_VALUE_REASONS: Record<Source["status"], string> = {
   ok: "No forecast for this hour",
-  "not imported": "No model on the server yet",
+  "not imported": "No forecast yet",
   "outside the grid": "Outside the forecast area",
   "no sea node": "No open sea near here",
 };

@@ -35,7 +35,7 @@ test("a tile without a value gives the reason", async () => {
     hour: { aqi: null },
     sources: { air: { status: "not imported", runs: [] } },
   });
-  expect(screen.getByLabelText("Air quality, no value, No model on the server yet")).toBeVisible();
+  expect(screen.getByLabelText("Air quality, no value, No forecast yet")).toBeVisible();
 });
 
 test("the next tide names a gauge that is over 10 km away", async () => {
