@@ -1,3 +1,5 @@
+export const NO_DATA_MESSAGE = "No data yet. Connect to load this station.";
+
 export interface Loaded<T> {
   data: T | null;
   /**

@@ -3,17 +3,16 @@ import { MISSING_READING, type Reading } from "@/summary/reading";
 import { capitalised, DASH } from "@/text";
 import { coefficientBand, dayCoefficient, isAlmostTideless } from "@/tides/coefficient";
 import { comingTurns } from "@/tides/curve";
-import { atGauge, turnName, turnTime } from "@/tides/tideText";
+import { atGauge, NO_GAUGE_MESSAGE, TIDELESS_MESSAGE, turnName, turnTime } from "@/tides/tideText";
 
-const NO_GAUGE_READING: Reading = { value: DASH, detail: "No tide gauge near here" };
-const TIDELESS_TEXT = "Almost no tide here";
+const NO_GAUGE_READING: Reading = { value: DASH, detail: NO_GAUGE_MESSAGE };
 
 export function getNextTideReading(summary: Summary): Reading {
   const { station, day, today, isToday, focusTime, format } = summary;
   const tides = summary.tides.data;
   if (!station.gauge) return NO_GAUGE_READING;
   if (!tides) return MISSING_READING;
-  if (isAlmostTideless(tides.meanSpringRange_m)) return { value: TIDELESS_TEXT };
+  if (isAlmostTideless(tides.meanSpringRange_m)) return { value: TIDELESS_MESSAGE };
 
   const [nextTurn, followingTurn] = comingTurns(tides.turns, focusTime);
   const details = [format.tideHeight.text(nextTurn.height_m)];
@@ -32,7 +31,7 @@ export function getNextTideReading(summary: Summary): Reading {
 export function getCoefficientReading({ station, day, tides: { data: tides } }: Summary): Reading {
   if (!station.gauge) return NO_GAUGE_READING;
   if (!tides) return MISSING_READING;
-  if (isAlmostTideless(tides.meanSpringRange_m)) return { value: DASH, detail: TIDELESS_TEXT };
+  if (isAlmostTideless(tides.meanSpringRange_m)) return { value: DASH, detail: TIDELESS_MESSAGE };
 
   const coefficient = dayCoefficient(tides.turns, day, tides.meanSpringRange_m);
   if (coefficient === null) return MISSING_READING;

@@ -1,20 +1,20 @@
 import { relativeDay } from "@/dateText";
-import type { Loaded } from "@/forecast/loaded";
+import { NO_DATA_MESSAGE, type Loaded } from "@/forecast/loaded";
 import type { Tides } from "@/forecast/tideMonths";
 import type { Format } from "@/settings/hooks/useFormat";
 import type { Station } from "@/station";
 import { coefficientBand, dayCoefficient, isAlmostTideless } from "@/tides/coefficient";
 import { comingTurns } from "@/tides/curve";
-import { turnName } from "@/tides/tideText";
+import { NO_GAUGE_MESSAGE, TIDELESS_MESSAGE, turnName } from "@/tides/tideText";
 import type { TideTurn } from "@/tidesSchema";
 import { dateAt, type CalendarDay } from "@/time";
 
 /** The message for each status in which a card has no tide times. */
 export const PREVIEW_MESSAGES = {
-  noGauge: "No tide gauge near here",
-  tideless: "Almost no tide here",
+  noGauge: NO_GAUGE_MESSAGE,
+  tideless: TIDELESS_MESSAGE,
   loading: "Loading tides",
-  offline: "No data yet. Connect to load this station.",
+  offline: NO_DATA_MESSAGE,
   error: "Could not load the tides. Open the station to retry.",
 };
 export type MessageStatus = keyof typeof PREVIEW_MESSAGES;

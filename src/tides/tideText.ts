@@ -5,6 +5,9 @@ import { dateAt, type CalendarDay } from "@/time";
 
 const DISTANT_GAUGE_KM = 10;
 
+export const NO_GAUGE_MESSAGE = "No tide gauge near here";
+export const TIDELESS_MESSAGE = "Almost no tide here";
+
 export function turnName({ type }: TideTurn): string {
   return type === "HIGH" ? "High" : "Low";
 }

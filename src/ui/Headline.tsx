@@ -14,7 +14,7 @@ interface Props {
 /** The primary value of a screen, in large type. */
 export function Headline({ label, value, accessory, detail }: Props): ReactElement {
   return (
-    <View accessible testID="headline">
+    <View accessible>
       <Text tone="quiet">{label}</Text>
       <Row wrap>
         <Text variant="answer">{value}</Text>

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useOnline } from "@/connectivity";
 import { relativeDay } from "@/dateText";
+import { RetryBanner } from "@/forecast/components/RetryBanner";
 import type { Loaded } from "@/forecast/loaded";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { useOpenStation } from "@/stations/hooks/useOpenStation";
 import { dateAt } from "@/time";
 import { Banner } from "@/ui/Banner";
-import { Button } from "@/ui/Button";
 
 /** Says when the data on screen is a saved copy that could not be brought up to date. */
 export function LoadBanner({ loaded }: { loaded: Loaded<unknown> }): ReactElement | null {
@@ -21,14 +21,5 @@ export function LoadBanner({ loaded }: { loaded: Loaded<unknown> }): ReactElemen
 
   if (!online) return <Banner icon="cloud-off-outline" tone="quiet" text={`Offline – ${age}`} />;
   if (loaded.state !== "error") return null;
-  return (
-    <Banner icon="alert-circle-outline" tone="warning" text={`Could not update – ${age}`}>
-      <Button
-        kind="plain"
-        label="Retry"
-        disabled={loaded.fetching}
-        onPress={() => loaded.refresh()}
-      />
-    </Banner>
-  );
+  return <RetryBanner loaded={loaded} text={`Could not update – ${age}`} />;
 }

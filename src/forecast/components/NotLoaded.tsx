@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
 import { useOnline } from "@/connectivity";
-import type { Loaded } from "@/forecast/loaded";
+import { NO_DATA_MESSAGE, type Loaded } from "@/forecast/loaded";
 import { Button } from "@/ui/Button";
 import { Outline } from "@/ui/Outline";
 import { StateCard } from "@/ui/StateCard";
-
-export const NO_DATA_MESSAGE = "No data yet. Connect to load this station.";
 
 interface Props {
   loaded: Loaded<unknown>;

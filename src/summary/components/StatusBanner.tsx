@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { useOnline } from "@/connectivity";
 import { LoadBanner } from "@/forecast/components/LoadBanner";
-import { NO_DATA_MESSAGE } from "@/forecast/components/NotLoaded";
-import type { Loaded } from "@/forecast/loaded";
+import { RetryBanner } from "@/forecast/components/RetryBanner";
+import { NO_DATA_MESSAGE, type Loaded } from "@/forecast/loaded";
 import { Banner } from "@/ui/Banner";
-import { Button } from "@/ui/Button";
 
 /** One banner for the load states of several requests. Earlier `requests` take priority. */
 export function StatusBanner({
@@ -23,14 +22,10 @@ export function StatusBanner({
 
   const failedRequests = requests.filter(({ state }) => state === "error");
   if (failedRequests.length === 0) return null;
-  const [failed] = failedRequests;
   const retryRequests = async (): Promise<void> => {
     await Promise.all(failedRequests.map(({ refresh }) => refresh()));
   };
-  if (failed.data !== null) return <LoadBanner loaded={{ ...failed, refresh: retryRequests }} />;
-  return (
-    <Banner icon="alert-circle-outline" tone="warning" text={`Could not load. ${failed.error}`}>
-      <Button kind="plain" label="Retry" disabled={failed.fetching} onPress={retryRequests} />
-    </Banner>
-  );
+  const failed = { ...failedRequests[0], refresh: retryRequests };
+  if (failed.data !== null) return <LoadBanner loaded={failed} />;
+  return <RetryBanner loaded={failed} text={`Could not load. ${failed.error}`} />;
 }

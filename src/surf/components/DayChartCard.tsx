@@ -9,7 +9,7 @@ import { LaneLabels } from "@/surf/components/LaneLabels";
 import { selectHour } from "@/surf/hooks/useHourSelection";
 import type { SurfView } from "@/surf/hooks/useSurfView";
 import { isAlmostTideless } from "@/tides/coefficient";
-import { atGauge } from "@/tides/tideText";
+import { atGauge, NO_GAUGE_MESSAGE, TIDELESS_MESSAGE } from "@/tides/tideText";
 import { HOUR } from "@/time";
 import { Card } from "@/ui/Card";
 import { Legend } from "@/ui/charts/Legend";
@@ -19,8 +19,8 @@ import { Fill, Row } from "@/ui/Row";
 
 function getTideLabel({ station, tides }: SurfView): string {
   if (tides) return `Tide${atGauge(tides.gauge)}`;
-  if (!station.gauge) return "No tide gauge near here";
-  return isAlmostTideless(station.meanSpringRange_m) ? "Almost no tide here" : "Tide not loaded";
+  if (!station.gauge) return NO_GAUGE_MESSAGE;
+  return isAlmostTideless(station.meanSpringRange_m) ? TIDELESS_MESSAGE : "Tide not loaded";
 }
 
 interface LegendProps {

@@ -8,7 +8,7 @@ import { isAlmostTideless } from "@/tides/coefficient";
 import { TideChart } from "@/tides/components/TideChart";
 import { comingTurns, fishingWindow } from "@/tides/curve";
 import { useTouchedTime } from "@/tides/hooks/useTouchedTime";
-import { isDistant, turnName, turnTime } from "@/tides/tideText";
+import { isDistant, TIDELESS_MESSAGE, turnName, turnTime } from "@/tides/tideText";
 import { waterNowText, waterThenText } from "@/tides/waterText";
 import { overlaps } from "@/time";
 import { Card } from "@/ui/Card";
@@ -77,7 +77,7 @@ export function NextTideCard({ tides, open }: Props): ReactElement {
       <View>
         <Text tone="quiet">{touched === null ? caption() : <Strong>{caption()}</Strong>}</Text>
         {tideless ? (
-          <Text variant="answer">Almost no tide here</Text>
+          <Text variant="answer">{TIDELESS_MESSAGE}</Text>
         ) : (
           <NextTurns tides={tides} open={open} />
         )}

@@ -14,6 +14,7 @@ import { FishingTimesCard } from "@/tides/components/FishingTimesCard";
 import { GaugeNote } from "@/tides/components/GaugeNote";
 import { NextTideCard } from "@/tides/components/NextTideCard";
 import { TideMonthHead, TideMonthTable } from "@/tides/components/TideMonthTable";
+import { NO_GAUGE_MESSAGE } from "@/tides/tideText";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Footnote } from "@/ui/Footnote";
@@ -53,7 +54,7 @@ function NoGauge(): ReactElement {
   return (
     <StateCard
       icon="waves"
-      title="No tide gauge near here"
+      title={NO_GAUGE_MESSAGE}
       text="No gauge is close enough to give tides that you could rely on. The other tabs still work for this place."
     >
       <Button icon="magnify" label="Find another station" onPress={() => router.dismissTo("/")} />

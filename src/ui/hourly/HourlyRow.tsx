@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { rowSentence, type Column } from "@/ui/hourly/columns";
+import { describeRow, type Column } from "@/ui/hourly/columns";
 import { HourlyCell } from "@/ui/hourly/HourlyCell";
 import type { TableLayout } from "@/ui/hourly/useTableLayout";
 import { TapCover } from "@/ui/TapCover";
@@ -23,7 +23,7 @@ function PlainRow<Row>(props: Props<Row>): ReactElement {
   const { row, label, columns, layout, isNight, isNow, isChosen, renderDetail } = props;
   const styles = useSheet();
   const [isOpen, setOpen] = useState(false);
-  const sentence = `${isNow ? "Now, " : ""}${label}: ${rowSentence(columns, row)}`;
+  const sentence = describeRow(columns, row, label, isNow);
 
   return (
     <View

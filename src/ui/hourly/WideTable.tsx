@@ -8,7 +8,7 @@ import Animated, {
 import { contains } from "@/time";
 import { Card } from "@/ui/Card";
 import { Deferred } from "@/ui/Deferred";
-import { rowSentence, type TableData } from "@/ui/hourly/columns";
+import { describeRow, type TableData } from "@/ui/hourly/columns";
 import { HourlyCell } from "@/ui/hourly/HourlyCell";
 import { hourLabel, rowAt, type Timed } from "@/ui/hourly/lines";
 import { CELLS_PADDING, useWideLayout } from "@/ui/hourly/useWideLayout";
@@ -58,7 +58,7 @@ export function WideTable<Row extends Timed>(props: Props<Row>): ReactElement {
         key={rowIndex}
         accessible
         role="listitem"
-        aria-label={`${isNow ? "Now, " : ""}${label}: ${rowSentence(columns, row)}`}
+        aria-label={describeRow(columns, row, label, isNow)}
         style={[rowStyle, styles.cells]}
       >
         {columns.map(({ title, cell }, columnIndex) => (

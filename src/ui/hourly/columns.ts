@@ -76,13 +76,19 @@ export function buildDirectionColumn<Row>(
   };
 }
 
-export function rowSentence<Row>(columns: readonly Column<Row>[], row: Row): string {
+/** The accessibility label of a row. */
+export function describeRow<Row>(
+  columns: readonly Column<Row>[],
+  row: Row,
+  timeLabel: string,
+  isNow: boolean,
+): string {
   const parts = columns.map(({ title, unit, cell, spoken }) => {
     const { text, note } = cell(row);
     if (text === DASH) return `${title} unknown`;
     return spoken?.(row) ?? [title, text, unit, note].filter(Boolean).join(" ");
   });
-  return parts.join(", ");
+  return `${isNow ? "Now, " : ""}${timeLabel}: ${parts.join(", ")}`;
 }
 
 /** False when every cell of the table would be a dash. */
